@@ -1,0 +1,41 @@
+import moment from 'moment';
+import type { Day } from './records';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+const MONTHS = moment.months();
+const SHORT_MONTHS = moment.monthsShort();
+
+/** The day that an instant falls on in the phone's time zone. */
+export function dayOf(instant: Date): Day {
+  const year = String(instant.getFullYear()).padStart(4, '0');
+  const month = String(instant.getMonth() + 1).padStart(2, '0');
+  const date = String(instant.getDate()).padStart(2, '0');
+  return `${year}-${month}-${date}`;
+}
+
+/** Noon exists on every day, while a clock change can skip midnight. */
+export function noonOf(day: Day): Date {
+  return moment(day, DAY_FORMAT).hour(12).toDate();
+}
+
+export function endOfDay(day: Day): Date {
+  return moment(noonOf(day)).endOf('day').toDate();
+}
+
+export function dayAfter(day: Day): Day {
+  return dayOf(moment(noonOf(day)).add(1, 'day').toDate());
+}
+
+// Long lists format thousands of days, which is too slow through moment.
+
+/** "7 Jan 2027" */
+export function formatDay(day: Day): string {
+  const [year, month, date] = day.split('-');
+  return `${Number(date)} ${SHORT_MONTHS[Number(month) - 1]} ${year}`;
+}
+
+/** "January 2027" */
+export function formatMonth(day: Day): string {
+  const [year, month] = day.split('-');
+  return `${MONTHS[Number(month) - 1]} ${year}`;
+}

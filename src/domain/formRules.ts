@@ -1,0 +1,128 @@
+import {
+  checkEntryAmount,
+  checkName,
+  checkOpeningAmount,
+  checkOptionalText,
+} from './fieldRules';
+import { MAX_LENGTH } from './limits';
+import type { MoneyFormat } from './money';
+import type {
+  Day,
+  EntryDraft,
+  EntryType,
+  Ledgers,
+  SettingsDraft,
+  VendorDraft,
+} from './records';
+import { fold } from './text';
+
+/** What a form would store. The draft counts only if no field has an error. */
+export interface FormCheck<Values, Draft> {
+  draft: Draft;
+  errors: Partial<Record<keyof Values, string>>;
+}
+
+// A form holds its record's id from the start, so a repeated save stores one record.
+
+export interface VendorValues {
+  id: string;
+  name: string;
+  openingAmount: string;
+  openingSide: 'iOwe' | 'theyOwe';
+  phone: string;
+  note: string;
+}
+
+export interface EntryValues {
+  id: string;
+  vendorId: string;
+  type: EntryType;
+  amount: string;
+  date: Day;
+  note: string;
+  reference: string;
+}
+
+export function checkSettings(
+  values: SettingsDraft,
+): FormCheck<SettingsDraft, SettingsDraft> {
+  const name = checkName(
+    values.businessName,
+    MAX_LENGTH.businessName,
+    'Enter your business name',
+  );
+  return {
+    draft: { businessName: name.value, currency: values.currency },
+    errors: { businessName: name.error },
+  };
+}
+
+function isNameTaken({ id, name }: VendorValues, ledgers: Ledgers): boolean {
+  const folded = fold(name);
+  return Object.values(ledgers).some(
+    ({ vendor }) => vendor.id !== id && fold(vendor.name) === folded,
+  );
+}
+
+export function checkVendor(
+  values: VendorValues,
+  money: MoneyFormat,
+  ledgers: Ledgers,
+): FormCheck<VendorValues, VendorDraft> {
+  const name = checkName(
+    values.name,
+    MAX_LENGTH.vendorName,
+    "Enter the vendor's name",
+  );
+  const opening = checkOpeningAmount(values.openingAmount, money);
+  const phone = checkOptionalText(values.phone, MAX_LENGTH.phone);
+  const note = checkOptionalText(values.note, MAX_LENGTH.note);
+  const isAdvance = values.openingSide === 'theyOwe' && opening.value > 0;
+
+  return {
+    draft: {
+      id: values.id,
+      name: name.value,
+      phone: phone.value,
+      note: note.value,
+      openingBalanceMinor: isAdvance ? -opening.value : opening.value,
+    },
+    errors: {
+      name: isNameTaken(values, ledgers)
+        ? 'A vendor with this name exists'
+        : name.error,
+      openingAmount: opening.error,
+      phone: phone.error,
+      note: note.error,
+    },
+  };
+}
+
+export function checkEntry(
+  values: EntryValues,
+  money: MoneyFormat,
+  latestDate: Day,
+): FormCheck<EntryValues, EntryDraft> {
+  const amount = checkEntryAmount(values.amount, money);
+  const note = checkOptionalText(values.note, MAX_LENGTH.note);
+  const reference = checkOptionalText(values.reference, MAX_LENGTH.reference);
+  const isTooLate = values.date > latestDate;
+
+  return {
+    draft: {
+      id: values.id,
+      vendorId: values.vendorId,
+      type: values.type,
+      amountMinor: amount.value,
+      date: values.date,
+      note: note.value,
+      reference: reference.value,
+    },
+    errors: {
+      amount: amount.error,
+      date: isTooLate ? 'Pick a date no later than tomorrow' : undefined,
+      note: note.error,
+      reference: reference.error,
+    },
+  };
+}

@@ -1,0 +1,59 @@
+/** A calendar day in the phone's own time zone, as `YYYY-MM-DD`. */
+export type Day = string;
+
+export interface Settings {
+  businessName: string;
+  currency: string;
+  createdAt: string;
+  schemaVersion: number;
+}
+
+export interface Vendor {
+  id: string;
+  name: string;
+  phone: string | null;
+  note: string | null;
+  /** In hundredths, like every amount. Positive when the business owes it. */
+  openingBalanceMinor: number;
+  createdAt: string;
+  /** Also moves when one of the vendor's entries changes. */
+  updatedAt: string;
+  lastEntryAt: Day | null;
+}
+
+export type EntryType = 'purchase' | 'payment';
+
+export interface Entry {
+  id: string;
+  vendorId: string;
+  type: EntryType;
+  amountMinor: number;
+  date: Day;
+  note: string | null;
+  reference: string | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** A vendor and its entries, which are in no particular order. */
+export interface Ledger {
+  vendor: Vendor;
+  entries: Entry[];
+}
+
+/** Every ledger, by its vendor's id. */
+export type Ledgers = Record<string, Ledger>;
+
+export interface Book {
+  /** Null until first-run setup is done. */
+  settings: Settings | null;
+  ledgers: Ledgers;
+}
+
+// A draft is the part of a record that its form decides.
+export type SettingsDraft = Pick<Settings, 'businessName' | 'currency'>;
+export type VendorDraft = Omit<
+  Vendor,
+  'createdAt' | 'updatedAt' | 'lastEntryAt'
+>;
+export type EntryDraft = Omit<Entry, 'createdAt' | 'updatedAt'>;

@@ -1,0 +1,91 @@
+import { totalsOf, type LedgerRow, type Totals } from './balances';
+import { formatDay } from './days';
+import { MAX_STATEMENT_ROWS } from './limits';
+import type { MoneyFormat } from './money';
+import { formatPeriod, isWithin, type Period } from './periods';
+import type { Day, Vendor } from './records';
+import { isolate } from './text';
+
+/** The figures that both the preview and the PDF show. */
+export interface Statement extends Totals {
+  businessName: string;
+  // The vendor's note is private, so a statement never holds the whole record.
+  vendorName: string;
+  vendorPhone: string | null;
+  period: Period | null;
+  asOf: Day;
+  openingMinor: number;
+  /** Oldest first. */
+  rows: LedgerRow[];
+  closingMinor: number;
+}
+
+interface StatementSource {
+  businessName: string;
+  vendor: Vendor;
+  /** The whole ledger, oldest first. */
+  allRows: LedgerRow[];
+  period: Period | null;
+  today: Day;
+}
+
+export const NO_TRANSACTIONS = 'No transactions in this period';
+
+function asOfDay({ allRows, period, today }: StatementSource): Day {
+  const lastEntryDay = allRows.at(-1)?.entry.date ?? today;
+  const lastKnownDay = lastEntryDay > today ? lastEntryDay : today;
+  return period && period.to < lastKnownDay ? period.to : lastKnownDay;
+}
+
+export function buildStatement(source: StatementSource): Statement {
+  const { businessName, vendor, allRows, period } = source;
+  const earlier = period
+    ? allRows.filter(row => row.entry.date < period.from)
+    : [];
+  const rows = allRows.filter(row => isWithin(row.entry.date, period));
+  const openingMinor =
+    earlier.at(-1)?.runningBalanceMinor ?? vendor.openingBalanceMinor;
+
+  return {
+    ...totalsOf(rows.map(row => row.entry)),
+    businessName,
+    vendorName: vendor.name,
+    vendorPhone: vendor.phone,
+    period,
+    asOf: asOfDay(source),
+    openingMinor,
+    rows,
+    closingMinor: rows.at(-1)?.runningBalanceMinor ?? openingMinor,
+  };
+}
+
+export function isTooLong(statement: Statement): boolean {
+  return statement.rows.length > MAX_STATEMENT_ROWS;
+}
+
+export function describeCoverage({ period, asOf }: Statement): string {
+  return period ? formatPeriod(period) : `All entries to ${formatDay(asOf)}`;
+}
+
+/** Who owes whom, in three parts so that the amount can be set in bold. */
+export function closingSentence(
+  statement: Statement,
+  money: MoneyFormat,
+): { before: string; amount: string; after: string } {
+  const asOf = `As of ${formatDay(statement.asOf)},`;
+  const business = isolate(statement.businessName);
+  const vendor = isolate(statement.vendorName);
+  const amount = money.withSymbol(statement.closingMinor);
+
+  if (statement.closingMinor > 0) {
+    return { before: `${asOf} ${business} owes ${vendor} `, amount, after: '' };
+  }
+  if (statement.closingMinor < 0) {
+    return {
+      before: `${asOf} ${vendor} holds an advance of `,
+      amount,
+      after: ` from ${business}`,
+    };
+  }
+  return { before: `${asOf} the account is settled`, amount: '', after: '' };
+}

@@ -1,0 +1,70 @@
+import { formatDay } from './days';
+import type { MoneyFormat } from './money';
+import type { Entry, EntryDraft, EntryType } from './records';
+import { isolate, tidy } from './text';
+
+export const TYPE_LABELS: Record<EntryType, string> = {
+  purchase: 'Purchase',
+  payment: 'Payment',
+};
+
+export const TYPE_CHOICES: { value: EntryType; label: string }[] = [
+  { value: 'purchase', label: TYPE_LABELS.purchase },
+  { value: 'payment', label: TYPE_LABELS.payment },
+];
+
+/** Counts stand inside English sentences, so they are written in English. */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}
+
+export function countOfEntries(count: number): string {
+  return count === 1 ? '1 entry' : `${formatCount(count)} entries`;
+}
+
+export function countOfVendors(count: number): string {
+  return count === 1 ? '1 vendor' : `${formatCount(count)} vendors`;
+}
+
+export function balanceLabel(balanceMinor: number): string {
+  if (balanceMinor === 0) {
+    return 'Settled';
+  }
+  return balanceMinor > 0 ? 'You owe' : 'Advance paid';
+}
+
+/** "You owe ₹500.00", "Advance paid ₹299.50" or "Settled". */
+export function describeBalance(
+  balanceMinor: number,
+  money: MoneyFormat,
+): string {
+  const label = balanceLabel(balanceMinor);
+  return balanceMinor === 0
+    ? label
+    : `${label} ${money.withSymbol(balanceMinor)}`;
+}
+
+/** A balance as a vendor reads it on a document: "500.00" or "299.50 adv." */
+export function markAdvance(
+  balanceMinor: number,
+  format: (minor: number) => string,
+): string {
+  const amount = format(balanceMinor);
+  return balanceMinor < 0 ? `${amount} adv.` : amount;
+}
+
+/** "Rice, 12 bags · INV-118". Empty if there is neither note nor reference. */
+export function describeDetails({ note, reference }: Entry): string {
+  return [note, reference]
+    .filter(text => text !== null)
+    .map(text => isolate(tidy(text)))
+    .join(' · ');
+}
+
+/** "₹500.00 purchase of 7 Jan 2027" */
+export function nameEntry(
+  { amountMinor, type, date }: EntryDraft,
+  money: MoneyFormat,
+): string {
+  return `${money.withSymbol(amountMinor)} ${type} of ${formatDay(date)}`;
+}
