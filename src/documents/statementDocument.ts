@@ -1,0 +1,148 @@
+import type { LedgerRow } from '../domain/balances';
+import { formatDay } from '../domain/days';
+import type { MoneyFormat } from '../domain/money';
+import type { Day } from '../domain/records';
+import {
+  closingSentence,
+  describeCoverage,
+  NO_TRANSACTIONS,
+  type Statement,
+} from '../domain/statement';
+import { tidy } from '../domain/text';
+import { markAdvance, TYPE_LABELS } from '../domain/wording';
+import {
+  facts,
+  masthead,
+  runningHead,
+  textHeight,
+  tiles,
+  type Block,
+} from './headings';
+import { markup } from './markup';
+import { pagedDocument } from './pagedDocument';
+import { PAGE_WIDTH } from './paper';
+import { safeForFileName, type PrintJob } from './printJob';
+import { GAP, LARGE } from './stylesheet';
+import type { Column, Row } from './table';
+
+const TITLE = 'Statement of account';
+
+const COLUMNS: Column[] = [
+  { head: 'Date', kind: 'date' },
+  { head: 'Details', kind: 'mainText' },
+  { head: 'Reference', kind: 'sideText' },
+  { head: 'Purchase', kind: 'figure' },
+  { head: 'Payment', kind: 'figure' },
+  { head: 'Balance', kind: 'figure' },
+];
+
+function entryRow(
+  { entry, runningBalanceMinor }: LedgerRow,
+  money: MoneyFormat,
+): Row {
+  const amount = money.plain(entry.amountMinor);
+  return {
+    kind: 'plain',
+    cells: [
+      formatDay(entry.date),
+      tidy(entry.note ?? TYPE_LABELS[entry.type]),
+      tidy(entry.reference ?? ''),
+      entry.type === 'purchase' ? amount : '',
+      entry.type === 'payment' ? amount : '',
+      markAdvance(runningBalanceMinor, money.plain),
+    ],
+  };
+}
+
+function tableRows(statement: Statement, money: MoneyFormat): Row[] {
+  const from = statement.period ? formatDay(statement.period.from) : '';
+  const opening = markAdvance(statement.openingMinor, money.plain);
+  const purchases = money.plain(statement.purchasesMinor);
+  const payments = money.plain(statement.paymentsMinor);
+  const closing = markAdvance(statement.closingMinor, money.plain);
+  const entries: Row[] =
+    statement.rows.length > 0
+      ? statement.rows.map(row => entryRow(row, money))
+      : [{ kind: 'plain', cells: ['', NO_TRANSACTIONS, '', '', '', ''] }];
+
+  return [
+    { kind: 'carried', cells: [from, 'Opening balance', '', '', '', opening] },
+    ...entries,
+    { kind: 'total', cells: ['', 'Total', '', purchases, payments, closing] },
+  ];
+}
+
+function broughtForward({ cells }: Row): Row {
+  const balance = cells[cells.length - 1];
+  return {
+    kind: 'carried',
+    cells: ['', 'Balance brought forward', '', '', '', balance],
+  };
+}
+
+function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
+  const { withSymbol } = money;
+  return [
+    masthead(statement.businessName, TITLE),
+    facts(
+      {
+        label: 'Vendor',
+        value: statement.vendorName,
+        detail: tidy(statement.vendorPhone ?? ''),
+      },
+      {
+        label: 'Period',
+        value: describeCoverage(statement),
+        detail: `Amounts in ${money.currency}`,
+      },
+    ),
+    tiles([
+      {
+        label: 'Opening balance',
+        value: markAdvance(statement.openingMinor, withSymbol),
+      },
+      { label: 'Purchases', value: withSymbol(statement.purchasesMinor) },
+      { label: 'Payments', value: withSymbol(statement.paymentsMinor) },
+      {
+        label: 'Closing balance',
+        value: markAdvance(statement.closingMinor, withSymbol),
+      },
+    ]),
+  ];
+}
+
+function whoOwesWhom(statement: Statement, money: MoneyFormat): Block {
+  const { before, amount, after } = closingSentence(statement, money);
+  return {
+    content: markup`<p class="closing">${before}<b>${amount}</b>${after}</p>`,
+    height: GAP + textHeight(before + amount + after, LARGE, PAGE_WIDTH),
+  };
+}
+
+function fileNameOf({ vendorName, period, asOf }: Statement): string {
+  const name = safeForFileName(vendorName) || 'Vendor';
+  const dates = period ? `${period.from} to ${period.to}` : `to ${asOf}`;
+  return `Statement - ${name} - ${dates}.pdf`;
+}
+
+export function statementDocument(
+  statement: Statement,
+  money: MoneyFormat,
+  today: Day,
+): PrintJob {
+  return {
+    fileName: fileNameOf(statement),
+    html: pagedDocument({
+      title: TITLE,
+      madeOn: today,
+      firstHeading: firstHeading(statement, money),
+      laterHeading: [
+        runningHead(statement.vendorName, describeCoverage(statement)),
+      ],
+      columns: COLUMNS,
+      rows: tableRows(statement, money),
+      carryOver: broughtForward,
+      ending: [whoOwesWhom(statement, money)],
+    }),
+  };
+}

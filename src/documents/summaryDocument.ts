@@ -1,0 +1,88 @@
+import { formatDay } from '../domain/days';
+import type { MoneyFormat } from '../domain/money';
+import type { Day } from '../domain/records';
+import type { Summary, SummaryLine } from '../domain/summary';
+import { tidy } from '../domain/text';
+import { countOfVendors, markAdvance } from '../domain/wording';
+import { facts, masthead, runningHead, tiles } from './headings';
+import { pagedDocument } from './pagedDocument';
+import { safeForFileName, type PrintJob } from './printJob';
+import type { Column, Row } from './table';
+
+const TITLE = 'Summary of balances';
+
+const COLUMNS: Column[] = [
+  { head: 'Vendor', kind: 'mainText' },
+  { head: 'Phone', kind: 'sideText' },
+  { head: 'Opening', kind: 'figure' },
+  { head: 'Purchases', kind: 'figure' },
+  { head: 'Payments', kind: 'figure' },
+  { head: 'Balance', kind: 'figure' },
+];
+
+function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
+  return {
+    kind: 'plain',
+    cells: [
+      line.vendor.name,
+      tidy(line.vendor.phone ?? ''),
+      markAdvance(line.vendor.openingBalanceMinor, money.plain),
+      money.plain(line.purchasesMinor),
+      money.plain(line.paymentsMinor),
+      markAdvance(line.balanceMinor, money.plain),
+    ],
+  };
+}
+
+function tableRows(summary: Summary, money: MoneyFormat): Row[] {
+  const payable = money.plain(summary.payableMinor);
+  const advances = money.plain(summary.advancesMinor);
+  const vendors: Row[] =
+    summary.lines.length > 0
+      ? summary.lines.map(line => vendorRow(line, money))
+      : [{ kind: 'plain', cells: ['No vendors yet', '', '', '', '', ''] }];
+
+  return [
+    ...vendors,
+    { kind: 'total', cells: ['Total payable', '', '', '', '', payable] },
+    { kind: 'plain', cells: ['Advances paid', '', '', '', '', advances] },
+  ];
+}
+
+export function summaryDocument(
+  summary: Summary,
+  money: MoneyFormat,
+  today: Day,
+): PrintJob {
+  const { businessName, lines, payableMinor, advancesMinor } = summary;
+  return {
+    fileName: `Balances - ${safeForFileName(businessName)} - ${today}.pdf`,
+    html: pagedDocument({
+      title: TITLE,
+      madeOn: today,
+      firstHeading: [
+        masthead(businessName, TITLE),
+        facts(
+          {
+            label: 'Covers',
+            value: countOfVendors(lines.length),
+            detail: 'All entries',
+          },
+          {
+            label: 'Date',
+            value: formatDay(today),
+            detail: `Amounts in ${money.currency}`,
+          },
+        ),
+        tiles([
+          { label: 'Total payable', value: money.withSymbol(payableMinor) },
+          { label: 'Advances paid', value: money.withSymbol(advancesMinor) },
+        ]),
+      ],
+      laterHeading: [runningHead(businessName, TITLE)],
+      columns: COLUMNS,
+      rows: tableRows(summary, money),
+      ending: [],
+    }),
+  };
+}

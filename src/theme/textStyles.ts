@@ -1,0 +1,29 @@
+// Android finds a font by its file name and iOS by its PostScript name, and
+// these are both. A fontWeight on top would make Android look for another file.
+export const fonts = {
+  regular: 'Roboto-Regular',
+  medium: 'Roboto-Medium',
+  bold: 'Roboto-Bold',
+};
+
+/** Text follows the phone's text size up to 200%. */
+export const MAX_TEXT_SCALE = 2;
+
+// Most styles leave the line height to the font, so tall scripts are not clipped.
+export const textStyles = {
+  headline: { fontFamily: fonts.bold, fontSize: 30 },
+  figure: { fontFamily: fonts.bold, fontSize: 24 },
+  title: { fontFamily: fonts.bold, fontSize: 20 },
+  strong: { fontFamily: fonts.bold, fontSize: 16 },
+  subtitle: { fontFamily: fonts.medium, fontSize: 16 },
+  body: { fontFamily: fonts.regular, fontSize: 16 },
+  paragraph: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: fonts.medium, fontSize: 14 },
+  detail: { fontFamily: fonts.regular, fontSize: 14 },
+  small: { fontFamily: fonts.regular, fontSize: 13 },
+  badge: { fontFamily: fonts.medium, fontSize: 12 },
+  /** For words inside other text, whose size they keep. */
+  emphasis: { fontFamily: fonts.bold },
+};
+
+export type TextVariant = keyof typeof textStyles;
