@@ -1,0 +1,7 @@
+export interface PdfRenderer {
+  /**
+   * Prints HTML on A4 to a working file, and gives its path.
+   * It can do one job at a time, so wait for one before starting the next.
+   */
+  render(html: string): Promise<string>;
+}

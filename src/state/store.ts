@@ -1,0 +1,61 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/services';
+import { createQueue, type Queue } from './queue';
+import { book } from './slices/book';
+import { spotlight } from './slices/spotlight';
+import { createBookStorage, type BookStorage } from './storage/bookStorage';
+
+interface ThunkTools extends Pick<Services, 'pdfRenderer' | 'sharer'> {
+  bookStorage: BookStorage;
+  // Two queues, so that a slow PDF never holds up a save.
+  storageQueue: Queue;
+  fileQueue: Queue;
+}
+
+// The locale is set when the store is made, and no action changes it.
+const reducer = combineSlices(book, spotlight, {
+  locale: (locale: string = 'en') => locale,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type Thunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  ThunkTools,
+  UnknownAction
+>;
+
+export function createAppStore({
+  storage,
+  pdfRenderer,
+  sharer,
+  locale,
+}: Omit<Services, 'DayPicker'>): AppStore {
+  const tools: ThunkTools = {
+    pdfRenderer,
+    sharer,
+    bookStorage: createBookStorage(storage),
+    storageQueue: createQueue(),
+    fileQueue: createQueue(),
+  };
+  return configureStore({
+    reducer,
+    preloadedState: { locale },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: tools },
+        // Both of these debug checks walk the whole book on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,107 @@
+import {
+  entryFromDraft,
+  findEntry,
+  vendorFromDraft,
+  withEntry,
+  withoutEntry,
+} from '../../domain/changes';
+import type {
+  EntryDraft,
+  Ledger,
+  Settings,
+  SettingsDraft,
+  VendorDraft,
+} from '../../domain/records';
+import { selectIsBookUsable, selectLedger } from '../selectors/book';
+import { book } from '../slices/book';
+import { spotlight } from '../slices/spotlight';
+import { SCHEMA_VERSION } from '../storage/format';
+import { withAdded, withRemoved, withReplaced } from '../storage/pages';
+import type { RootState, Thunk } from '../store';
+
+// Each change is stored first and shown after. If the write fails, the thunk
+// rejects and nothing has changed.
+
+/** Runs a change after those before it, so that it builds on their result. */
+function inTurn(change: Thunk): Thunk {
+  return async (dispatch, getState, { storageQueue }) => {
+    if (!selectIsBookUsable(getState())) {
+      throw new Error('The book is not open for changes');
+    }
+    await storageQueue(() => dispatch(change));
+  };
+}
+
+function requireLedger(state: RootState, vendorId: string): Ledger {
+  const ledger = selectLedger(state, vendorId);
+  if (!ledger) {
+    throw new Error('The vendor has been deleted');
+  }
+  return ledger;
+}
+
+export function saveSettings(draft: SettingsDraft): Thunk {
+  return inTurn(async (dispatch, getState, { bookStorage }) => {
+    const settings: Settings = {
+      ...draft,
+      createdAt:
+        getState().book.settings?.createdAt ?? new Date().toISOString(),
+      schemaVersion: SCHEMA_VERSION,
+    };
+    await bookStorage.write(() => ({ settings }));
+    dispatch(book.actions.settingsSaved(settings));
+  });
+}
+
+export function saveVendor(draft: VendorDraft): Thunk {
+  return inTurn(async (dispatch, getState, { bookStorage }) => {
+    const before = selectLedger(getState(), draft.id);
+    const vendor = vendorFromDraft(draft, before?.vendor, new Date());
+    await bookStorage.write(({ vendors }) => ({
+      vendors: before
+        ? withReplaced(vendors, vendor)
+        : withAdded(vendors, vendor),
+    }));
+    dispatch(
+      book.actions.ledgerSaved({ vendor, entries: before?.entries ?? [] }),
+    );
+  });
+}
+
+export function deleteVendor(vendorId: string): Thunk {
+  return inTurn(async (dispatch, _getState, { bookStorage }) => {
+    await bookStorage.write(({ vendors, entries }) => ({
+      vendors: withRemoved(vendors, vendor => vendor.id === vendorId),
+      entries: withRemoved(entries, entry => entry.vendorId === vendorId),
+    }));
+    dispatch(book.actions.ledgerDeleted(vendorId));
+  });
+}
+
+export function saveEntry(draft: EntryDraft): Thunk {
+  return inTurn(async (dispatch, getState, { bookStorage }) => {
+    const now = new Date();
+    const before = requireLedger(getState(), draft.vendorId);
+    const isNew = findEntry(before, draft.id) === undefined;
+    const entry = entryFromDraft(draft, before, now);
+    const ledger = withEntry(before, entry, now);
+    await bookStorage.write(({ vendors, entries }) => ({
+      vendors: withReplaced(vendors, ledger.vendor),
+      entries: isNew ? withAdded(entries, entry) : withReplaced(entries, entry),
+    }));
+    dispatch(book.actions.ledgerSaved(ledger));
+    dispatch(spotlight.actions.aimed(entry.id));
+  });
+}
+
+export function deleteEntry(vendorId: string, entryId: string): Thunk {
+  return inTurn(async (dispatch, getState, { bookStorage }) => {
+    const before = requireLedger(getState(), vendorId);
+    const ledger = withoutEntry(before, entryId, new Date());
+    await bookStorage.write(({ vendors, entries }) => ({
+      vendors: withReplaced(vendors, ledger.vendor),
+      entries: withRemoved(entries, entry => entry.id === entryId),
+    }));
+    dispatch(book.actions.ledgerSaved(ledger));
+  });
+}

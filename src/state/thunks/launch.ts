@@ -1,0 +1,22 @@
+import { book } from '../slices/book';
+import { UnreadableBookError } from '../storage/UnreadableBookError';
+import type { Thunk } from '../store';
+
+/** Reads the book. What went wrong, if anything, becomes the book's status. */
+export function openBook(): Thunk {
+  return async (dispatch, _getState, { bookStorage, storageQueue }) => {
+    dispatch(book.actions.opening());
+    try {
+      dispatch(book.actions.opened(await storageQueue(bookStorage.read)));
+    } catch (error) {
+      const problem =
+        error instanceof UnreadableBookError ? error.problem : 'readFailed';
+      dispatch(book.actions.foundUnreadable(problem));
+    }
+  };
+}
+
+export function prepareFolders(): Thunk {
+  return (_dispatch, _getState, { sharer, fileQueue }) =>
+    fileQueue(() => sharer.prepareFolders());
+}
