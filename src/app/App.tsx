@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { ToastHost } from '../components/ui/ToastHost';
+import type { Services } from '../services/services';
+import { CrashBoundary } from './CrashBoundary';
+import { Launcher } from './Launcher';
+import { Routes } from './navigation/Routes';
+import { Providers } from './providers/Providers';
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <Providers services={services}>
+      <StatusBar barStyle="light-content" />
+      <Launcher>
+        <CrashBoundary>
+          <Routes />
+        </CrashBoundary>
+      </Launcher>
+      <ToastHost />
+    </Providers>
+  );
+}

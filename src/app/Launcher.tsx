@@ -1,0 +1,20 @@
+import { useEffect, type ReactNode } from 'react';
+import { showError } from '../components/ui/toasts';
+import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { useStoreDispatch, useStoreSelector } from '../state/hooks';
+import { openBook, prepareFolders } from '../state/thunks/launch';
+
+/** Does the work of a launch, and shows the app's mark until the book is read. */
+export function Launcher({ children }: { children: ReactNode }): ReactNode {
+  const dispatch = useStoreDispatch();
+  const isOpening = useStoreSelector(state => state.book.status === 'opening');
+
+  useEffect(() => {
+    dispatch(openBook());
+    dispatch(prepareFolders()).catch(() =>
+      showError("Could not tidy the app's files. Is the phone full?"),
+    );
+  }, [dispatch]);
+
+  return isOpening ? <LaunchScreen /> : children;
+}

@@ -1,0 +1,23 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Period } from '../../domain/periods';
+import type { EntryType } from '../../domain/records';
+
+export type RouteParams = {
+  Setup: undefined;
+  UnreadableBook: undefined;
+  Vendors: undefined;
+  /** Edits the vendor, or adds one if there is no id. */
+  VendorForm: { vendorId?: string };
+  Ledger: { vendorId: string };
+  /** Edits the entry, or adds one of the type if there is no id. */
+  EntryForm: { vendorId: string; type: EntryType; entryId?: string };
+  Statement: { vendorId: string; period: Period | null };
+  Search: undefined;
+  Settings: undefined;
+  DeleteAll: undefined;
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;

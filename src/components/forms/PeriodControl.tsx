@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOf } from '../../domain/days';
+import {
+  isBackwards,
+  periodOf,
+  PRESET_LABELS,
+  presetOf,
+  type Period,
+  type PeriodPreset,
+} from '../../domain/periods';
+import { space } from '../../theme/sizes';
+import { useScaledBasis } from '../layout/useScaledBasis';
+import { WrapRow } from '../layout/WrapRow';
+import { ChoicePills } from './ChoicePills';
+import { DayField } from './DayField';
+import { FieldAlert } from './FieldAlert';
+
+interface PeriodControlProps {
+  period: Period | null;
+  onChange: (period: Period | null) => void;
+}
+
+const PRESETS: PeriodPreset[] = ['all', 'thisMonth', 'lastMonth', 'custom'];
+const CHOICES = PRESETS.map(value => ({ value, label: PRESET_LABELS[value] }));
+
+export function PeriodControl({
+  period,
+  onChange,
+}: PeriodControlProps): ReactNode {
+  // Kept apart from the dates, which may be custom and still make a whole month.
+  const [preset, setPreset] = useState(() =>
+    presetOf(period, dayOf(new Date())),
+  );
+  const half = useScaledBasis(138);
+
+  function choose(next: PeriodPreset): void {
+    const keepsDates = next === 'custom' && period !== null;
+    setPreset(next);
+    onChange(keepsDates ? period : periodOf(next, dayOf(new Date())));
+  }
+
+  return (
+    <View style={styles.control}>
+      <ChoicePills choices={CHOICES} value={preset} onChange={choose} />
+      {preset === 'custom' && period && (
+        <WrapRow of="blocks">
+          <DayField
+            label="From"
+            day={period.from}
+            onChange={from => onChange({ ...period, from })}
+            style={half}
+          />
+          <DayField
+            label="To"
+            day={period.to}
+            onChange={to => onChange({ ...period, to })}
+            style={half}
+          />
+        </WrapRow>
+      )}
+      {isBackwards(period) && (
+        <FieldAlert kind="error" message="From must be on or before To" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { gap: space.sm },
+});

@@ -1,0 +1,93 @@
+import { use, useRef, useState, type ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { KeepInViewContext } from '../layout/ScrollBody';
+import { Field } from './Field';
+import { fieldStyles } from './fieldStyles';
+
+interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  optional?: boolean;
+  hint?: ReactNode;
+  caution?: string;
+  /** Stands inside the outline, after the text. */
+  accessory?: ReactNode;
+}
+
+/** It has no `maxLength`, which would cut pasted text without a word. */
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  optional,
+  hint,
+  caution,
+  accessory,
+  style,
+  ...inputProps
+}: TextFieldProps<Values>): ReactNode {
+  const { palette } = useAppTheme();
+  const { field, fieldState } = useController({ control, name });
+  const keepInView = use(KeepInViewContext);
+  const frame = useRef<View>(null);
+  const [isFocused, setFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean): void {
+    setFocused(hasFocus);
+    keepInView?.(hasFocus ? frame.current : null);
+  }
+
+  const validColor = isFocused ? palette.green : palette.fieldOutline;
+  const color = fieldState.error ? palette.red : validColor;
+
+  return (
+    <Field
+      ref={frame}
+      label={label}
+      optional={optional}
+      hint={hint}
+      caution={caution}
+      error={fieldState.error?.message}
+      onLayout={() => isFocused && keepInView?.(frame.current)}
+    >
+      <View
+        style={[
+          fieldStyles.outline,
+          styles.wrapping,
+          isFocused && styles.focused,
+          { borderColor: color, outlineColor: color },
+        ]}
+      >
+        <TextInput
+          ref={field.ref}
+          aria-label={label}
+          value={field.value}
+          onChangeText={field.onChange}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
+          autoComplete="off"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={palette.secondText}
+          style={[fieldStyles.input, { color: palette.text }, style]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexWrap: 'wrap' },
+  // An outline thickens the border without moving what is inside it.
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
+});

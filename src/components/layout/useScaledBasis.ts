@@ -1,0 +1,15 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+
+/**
+ * The style of an item in a WrapRow that shares its line equally. It gets a line
+ * of its own when it would be narrower than `width`, which grows with the text size.
+ */
+export function useScaledBasis(width: number): ViewStyle {
+  const { fontScale } = useWindowDimensions();
+  return {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: width * Math.min(fontScale, MAX_TEXT_SCALE),
+  };
+}

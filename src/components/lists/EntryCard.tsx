@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDay } from '../../domain/days';
+import type { Entry } from '../../domain/records';
+import {
+  describeBalance,
+  describeDetails,
+  TYPE_LABELS,
+} from '../../domain/wording';
+import { useMoney } from '../../state/hooks';
+import { radius, space } from '../../theme/sizes';
+import { TINTS, TYPE_TONES } from '../../theme/tones';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { WrapRow } from '../layout/WrapRow';
+import { AmountText } from '../ui/AmountText';
+import { AppText } from '../ui/AppText';
+import { TappableCard } from './TappableCard';
+
+interface EntryCardProps {
+  entry: Entry;
+  onPress: () => void;
+  /** Shown in search results. */
+  vendorName?: string;
+  /** Shown in a ledger. */
+  runningBalanceMinor?: number;
+  isMarked?: boolean;
+}
+
+export function EntryCard({
+  entry,
+  onPress,
+  vendorName,
+  runningBalanceMinor,
+  isMarked,
+}: EntryCardProps): ReactNode {
+  const { palette } = useAppTheme();
+  const money = useMoney();
+  const tone = TYPE_TONES[entry.type];
+  const type = TYPE_LABELS[entry.type];
+  const day = formatDay(entry.date);
+  const amount = money.withSymbol(entry.amountMinor);
+  const details = describeDetails(entry);
+  const balance =
+    runningBalanceMinor === undefined
+      ? ''
+      : describeBalance(runningBalanceMinor, money);
+  const sentence = [
+    vendorName,
+    `${type} of ${amount} on ${day}`,
+    details,
+    balance,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <TappableCard label={sentence} isMarked={isMarked} onPress={onPress}>
+      {vendorName !== undefined && (
+        <AppText variant="subtitle">{vendorName}</AppText>
+      )}
+      <WrapRow of="ends" style={styles.line}>
+        <AppText
+          variant="badge"
+          tone={tone}
+          style={[styles.badge, { backgroundColor: palette[TINTS[tone]] }]}
+        >
+          {type}
+        </AppText>
+        <AppText variant="small" tone="secondText" style={styles.day}>
+          {day}
+        </AppText>
+        <AmountText variant="strong" tone={tone} style={styles.figure}>
+          {amount}
+        </AmountText>
+      </WrapRow>
+      {(details !== '' || balance !== '') && (
+        <WrapRow of="ends">
+          <AppText variant="detail" numberOfLines={2} style={styles.details}>
+            {details}
+          </AppText>
+          <AppText variant="small" tone="secondText" style={styles.figure}>
+            {balance}
+          </AppText>
+        </WrapRow>
+      )}
+    </TappableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: space.sm },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  day: { flexGrow: 1 },
+  details: { maxWidth: '100%' },
+  figure: { maxWidth: '100%', marginStart: 'auto', textAlign: 'right' },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
+import { IconButton } from 'react-native-paper';
+import { space, TOUCH_TARGET } from '../../theme/sizes';
+import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { fieldStyles } from '../forms/fieldStyles';
+import { Glyph } from '../ui/Glyph';
+
+interface SearchBoxProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+  autoFocus?: boolean;
+  style?: ViewStyle;
+}
+
+export function SearchBox({
+  label,
+  query,
+  onChange,
+  autoFocus,
+  style,
+}: SearchBoxProps): ReactNode {
+  const { palette } = useAppTheme();
+  const colors = { backgroundColor: palette.card, borderColor: palette.border };
+  return (
+    <View style={[fieldStyles.outline, styles.box, colors, style]}>
+      <Glyph name="magnify" tone="secondText" size={22} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.secondText}
+        value={query}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={[fieldStyles.input, styles.input, { color: palette.text }]}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close"
+          size={20}
+          accessibilityLabel="Clear text"
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingStart: space.md },
+  input: { paddingHorizontal: space.sm },
+  clear: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
+});

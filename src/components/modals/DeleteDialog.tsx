@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTask } from '../ui/useTask';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DeleteDialogProps {
+  question: string;
+  /** If this rejects, the dialog says so and stays open for another try. */
+  onDelete: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function DeleteDialog({
+  question,
+  onDelete,
+  onClose,
+}: DeleteDialogProps): ReactNode {
+  const task = useTask('Could not delete, try again');
+
+  async function deleteAndClose(): Promise<void> {
+    await onDelete();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      icon="trash-can-outline"
+      title={question}
+      message="This cannot be undone."
+      verb="Delete"
+      busy={task.isBusy}
+      onConfirm={() => task.run(deleteAndClose)}
+      onCancel={onClose}
+    />
+  );
+}

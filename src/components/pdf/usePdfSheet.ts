@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useServices } from '../../app/providers/servicesContext';
+import type { PrintJob } from '../../documents/printJob';
+import type { SheetPurpose } from '../../services/sharing/sharer';
+import { useStoreDispatch } from '../../state/hooks';
+import { makePdf } from '../../state/thunks/makePdf';
+import { showError } from '../ui/toasts';
+import { useTask } from '../ui/useTask';
+
+interface PdfSheet {
+  /** What a file is being made for, if one is. */
+  busyWith: SheetPurpose | null;
+  open: (purpose: SheetPurpose, write: () => PrintJob) => void;
+}
+
+function nextFrame(): Promise<void> {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
+}
+
+/** Makes a PDF and opens the system's share sheet on it. */
+export function usePdfSheet(): PdfSheet {
+  const dispatch = useStoreDispatch();
+  const { sharer } = useServices();
+  const task = useTask('Could not make the PDF, try again');
+  const [lastPurpose, setLastPurpose] = useState<SheetPurpose>('share');
+
+  function open(purpose: SheetPurpose, write: () => PrintJob): void {
+    task.run(async () => {
+      setLastPurpose(purpose);
+      // Writing a long document holds up the screen, so the progress is drawn first.
+      await nextFrame();
+      const path = await dispatch(makePdf(write(), purpose));
+      if (path !== null) {
+        // Not awaited: the sheet may never answer, and the button would stay busy.
+        sharer
+          .openSheet(path, purpose)
+          .catch(() => showError('Could not share the PDF, try again'));
+      }
+    });
+  }
+
+  return { busyWith: task.isBusy ? lastPurpose : null, open };
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../theme/sizes';
+import { TINTS, type Accent } from '../../theme/tones';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { AppText } from './AppText';
+import { Glyph, type IconName } from './Glyph';
+
+export interface NoticeProps {
+  icon: IconName;
+  accent?: Accent;
+  title: string;
+  message?: ReactNode;
+}
+
+/** A large icon over a heading and a few words, centred. */
+export function Notice({
+  icon,
+  accent = 'green',
+  title,
+  message,
+}: NoticeProps): ReactNode {
+  const { palette } = useAppTheme();
+  return (
+    <View style={styles.notice}>
+      <View style={[styles.disc, { backgroundColor: palette[TINTS[accent]] }]}>
+        <Glyph name={icon} tone={accent} size={36} />
+      </View>
+      <AppText role="heading" variant="title" centered>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant="paragraph" tone="secondText" centered>
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: space.sm },
+  disc: {
+    alignSelf: 'center',
+    marginBottom: space.xs,
+    padding: space.lg,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { showError } from './toasts';
+
+interface Task {
+  isBusy: boolean;
+  run: (work: () => Promise<void>) => Promise<void>;
+}
+
+/** A button's slow work: a second tap is ignored, and a failure shows a toast. */
+export function useTask(failureMessage: string): Task {
+  const [isBusy, setBusy] = useState(false);
+  // State alone would let in a second tap that lands before the next render.
+  const isRunning = useRef(false);
+
+  async function run(work: () => Promise<void>): Promise<void> {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    setBusy(true);
+    try {
+      await work();
+    } catch {
+      showError(failureMessage);
+    }
+    isRunning.current = false;
+    setBusy(false);
+  }
+
+  return { isBusy, run };
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import type { RouteProps } from '../../app/navigation/routeParams';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
+import { TextField } from '../../components/forms/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { WrapRow } from '../../components/layout/WrapRow';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { Panel } from '../../components/ui/Panel';
+import { useLedger } from '../../state/hooks';
+import { AmountField } from './components/AmountField';
+import { DeleteEntryButton } from './components/DeleteEntryButton';
+import { ReferenceField } from './components/ReferenceField';
+import { TypeAndDateFields } from './components/TypeAndDateFields';
+import { useEntryForm, type EntryTarget } from './useEntryForm';
+
+function EntryForm(target: EntryTarget): ReactNode {
+  const { ledger } = target;
+  const {
+    form,
+    stored,
+    isSaving,
+    isFinished,
+    save,
+    saveAndAddAnother,
+    remove,
+  } = useEntryForm(target);
+  const { control } = form;
+  const title = `${stored ? 'Edit' : 'New'} ${form.watch('type')}`;
+
+  const buttons = (
+    <WrapRow of="blocks">
+      {stored ? (
+        <DeleteEntryButton entry={stored} onDelete={remove} />
+      ) : (
+        <ActionButton
+          label="Save and add another"
+          outlined
+          onPress={saveAndAddAnother}
+        />
+      )}
+      <ActionButton label="Save" busy={isSaving} onPress={save} />
+    </WrapRow>
+  );
+
+  return (
+    <Screen
+      header={<TitleBar title={title} subtitle={ledger.vendor.name} />}
+      footer={buttons}
+    >
+      <ScrollBody>
+        <Panel>
+          <AmountField form={form} ledger={ledger} autoFocus={!stored} />
+          <TypeAndDateFields control={control} storedDate={stored?.date} />
+        </Panel>
+        <Panel>
+          <TextField
+            control={control}
+            name="note"
+            label="Note"
+            optional
+            hint="Shown on statements"
+            multiline
+          />
+          <ReferenceField control={control} ledger={ledger} />
+        </Panel>
+      </ScrollBody>
+      <LeaveGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
+    </Screen>
+  );
+}
+
+export function EntryFormScreen({ route }: RouteProps<'EntryForm'>): ReactNode {
+  const { vendorId, type, entryId } = route.params;
+  const ledger = useLedger(vendorId);
+  // A quick tap on a second row changes the params of the form that is opening.
+  return (
+    ledger && (
+      <EntryForm
+        key={entryId ?? type}
+        ledger={ledger}
+        type={type}
+        entryId={entryId}
+      />
+    )
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { TextField } from '../../../components/forms/TextField';
+import type { EntryValues } from '../../../domain/formRules';
+import type { Ledger } from '../../../domain/records';
+import { nameEntry } from '../../../domain/wording';
+import { useMoney } from '../../../state/hooks';
+import { selectRepeatedBill } from '../../../state/selectors/entries';
+
+interface ReferenceFieldProps {
+  control: Control<EntryValues>;
+  ledger: Ledger;
+}
+
+export function ReferenceField({
+  control,
+  ledger,
+}: ReferenceFieldProps): ReactNode {
+  const money = useMoney();
+  const [id, type, reference] = useWatch({
+    control,
+    name: ['id', 'type', 'reference'],
+  });
+  const earlier =
+    type === 'purchase' ? selectRepeatedBill(ledger, id, reference) : undefined;
+  return (
+    <TextField
+      control={control}
+      name="reference"
+      label="Reference number"
+      optional
+      placeholder="Bill, cheque or UPI number"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="done"
+      caution={
+        earlier &&
+        `The ${nameEntry(earlier, money)} already has this reference. You can still save.`
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { DayField } from '../../../components/forms/DayField';
+import { PickerField } from '../../../components/forms/PickerField';
+import { useScaledBasis } from '../../../components/layout/useScaledBasis';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { dayOf } from '../../../domain/days';
+import { latestEntryDate } from '../../../domain/fieldRules';
+import type { EntryValues } from '../../../domain/formRules';
+import type { Day } from '../../../domain/records';
+import { TYPE_CHOICES } from '../../../domain/wording';
+
+interface TypeAndDateFieldsProps {
+  control: Control<EntryValues>;
+  storedDate: Day | undefined;
+}
+
+export function TypeAndDateFields({
+  control,
+  storedDate,
+}: TypeAndDateFieldsProps): ReactNode {
+  const type = useController({ control, name: 'type' });
+  const date = useController({ control, name: 'date' });
+  const half = useScaledBasis(138);
+  return (
+    <WrapRow of="blocks">
+      <PickerField
+        label="Type"
+        choices={TYPE_CHOICES}
+        value={type.field.value}
+        onChange={type.field.onChange}
+        style={half}
+      />
+      <DayField
+        label="Date"
+        day={date.field.value}
+        onChange={date.field.onChange}
+        getLatestDay={() => latestEntryDate(dayOf(new Date()), storedDate)}
+        error={date.fieldState.error?.message}
+        style={half}
+      />
+    </WrapRow>
+  );
+}

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { useRecordForm } from '../../components/forms/useRecordForm';
+import { showSuccess } from '../../components/ui/toasts';
+import { findEntry } from '../../domain/changes';
+import { dayOf } from '../../domain/days';
+import { latestEntryDate } from '../../domain/fieldRules';
+import { checkEntry, type EntryValues } from '../../domain/formRules';
+import { toFieldText, type MoneyFormat } from '../../domain/money';
+import type {
+  Day,
+  Entry,
+  EntryDraft,
+  EntryType,
+  Ledger,
+} from '../../domain/records';
+import { nameEntry } from '../../domain/wording';
+import { useMoney, useStoreDispatch } from '../../state/hooks';
+import { deleteEntry, saveEntry } from '../../state/thunks/changes';
+
+export interface EntryTarget {
+  ledger: Ledger;
+  type: EntryType;
+  entryId?: string;
+}
+
+interface EntryForm {
+  form: UseFormReturn<EntryValues>;
+  /** The entry being edited, as it was when the form opened. */
+  stored: Entry | undefined;
+  isSaving: boolean;
+  isFinished: boolean;
+  save: () => void;
+  saveAndAddAnother: () => void;
+  remove: () => Promise<void>;
+}
+
+function blankValues(
+  vendorId: string,
+  type: EntryType,
+  date: Day,
+): EntryValues {
+  return {
+    id: uuid(),
+    vendorId,
+    type,
+    date,
+    amount: '',
+    note: '',
+    reference: '',
+  };
+}
+
+function valuesOf(entry: Entry, money: MoneyFormat): EntryValues {
+  return {
+    id: entry.id,
+    vendorId: entry.vendorId,
+    type: entry.type,
+    date: entry.date,
+    amount: toFieldText(entry.amountMinor, money),
+    note: entry.note ?? '',
+    reference: entry.reference ?? '',
+  };
+}
+
+export function useEntryForm({
+  ledger,
+  type,
+  entryId,
+}: EntryTarget): EntryForm {
+  const dispatch = useStoreDispatch();
+  const money = useMoney();
+  const vendorId = ledger.vendor.id;
+  const [stored] = useState(() =>
+    entryId ? findEntry(ledger, entryId) : undefined,
+  );
+  const { form, isSaving, isFinished, submit, finish } = useRecordForm(
+    () =>
+      stored
+        ? valuesOf(stored, money)
+        : blankValues(vendorId, type, dayOf(new Date())),
+    (values: EntryValues) =>
+      checkEntry(
+        values,
+        money,
+        latestEntryDate(dayOf(new Date()), stored?.date),
+      ),
+  );
+
+  async function storeAndClose(draft: EntryDraft): Promise<void> {
+    await dispatch(saveEntry(draft));
+    finish();
+  }
+
+  async function storeAndClear(draft: EntryDraft): Promise<void> {
+    await dispatch(saveEntry(draft));
+    showSuccess(`Saved the ${nameEntry(draft, money)}`);
+    form.reset(blankValues(vendorId, draft.type, draft.date), {
+      keepFieldsRef: true,
+    });
+    form.setFocus('amount');
+  }
+
+  async function remove(): Promise<void> {
+    await dispatch(deleteEntry(vendorId, form.getValues('id')));
+    showSuccess('Entry deleted');
+    finish();
+  }
+
+  return {
+    form,
+    stored,
+    isSaving,
+    isFinished,
+    save: () => submit(storeAndClose),
+    saveAndAddAnother: () => submit(storeAndClear),
+    remove,
+  };
+}

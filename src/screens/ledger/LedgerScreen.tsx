@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { RouteProps } from '../../app/navigation/routeParams';
+import { useOpenScreen } from '../../app/navigation/useOpenScreen';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { useIsKeyboardOpen } from '../../components/layout/useIsKeyboardOpen';
+import { NO_FILTER } from '../../domain/ledgerFilter';
+import { useLedger } from '../../state/hooks';
+import { AddEntryButtons } from './components/AddEntryButtons';
+import { BalanceCard } from './components/BalanceCard';
+import { EntryList } from './components/EntryList';
+import { VendorMenu } from './components/VendorMenu';
+
+export function LedgerScreen({
+  route,
+  navigation,
+}: RouteProps<'Ledger'>): ReactNode {
+  const { vendorId } = route.params;
+  const ledger = useLedger(vendorId);
+  const openScreen = useOpenScreen();
+  const [filter, setFilter] = useState(NO_FILTER);
+  // The buttons give their room to the rows while the keyboard is up.
+  const isSearching = useIsKeyboardOpen();
+
+  const isDeleted = ledger === undefined;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.popToTop();
+    }
+  }, [isDeleted, navigation]);
+  if (isDeleted) {
+    return null;
+  }
+
+  function openStatement(): void {
+    openScreen('Statement', { vendorId, period: filter.period });
+  }
+
+  const header = (
+    <>
+      <TitleBar
+        title={ledger.vendor.name}
+        subtitle={ledger.vendor.phone}
+        right={<VendorMenu ledger={ledger} onStatement={openStatement} />}
+      />
+      <BalanceCard ledger={ledger} onStatement={openStatement} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={!isSearching && <AddEntryButtons vendorId={vendorId} />}
+    >
+      <EntryList ledger={ledger} filter={filter} onFilterChange={setFilter} />
+    </Screen>
+  );
+}

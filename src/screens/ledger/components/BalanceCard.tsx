@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { AmountText } from '../../../components/ui/AmountText';
+import { AppText } from '../../../components/ui/AppText';
+import { Pill } from '../../../components/ui/Pill';
+import type { Ledger } from '../../../domain/records';
+import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { useMoney } from '../../../state/hooks';
+import { selectStanding } from '../../../state/selectors/vendors';
+import { radius, space } from '../../../theme/sizes';
+import { balanceTone } from '../../../theme/tones';
+import { useAppTheme } from '../../../theme/useAppTheme';
+
+interface BalanceCardProps {
+  ledger: Ledger;
+  onStatement: () => void;
+}
+
+/** The all-time balance, which no filter changes. */
+export function BalanceCard({
+  ledger,
+  onStatement,
+}: BalanceCardProps): ReactNode {
+  const { palette } = useAppTheme();
+  const money = useMoney();
+  const { balanceMinor } = selectStanding(ledger);
+  const tone = balanceTone(balanceMinor);
+
+  return (
+    <WrapRow of="ends" style={[styles.card, { backgroundColor: palette.card }]}>
+      <View
+        accessible
+        aria-label={`Balance: ${describeBalance(balanceMinor, money)}`}
+        style={styles.balance}
+      >
+        <AppText variant={balanceMinor === 0 ? 'figure' : 'label'} tone={tone}>
+          {balanceLabel(balanceMinor)}{' '}
+        </AppText>
+        {balanceMinor !== 0 && (
+          <AmountText variant="figure" tone={tone}>
+            {money.withSymbol(balanceMinor)}
+          </AmountText>
+        )}
+      </View>
+      <Pill
+        label="Statement"
+        icon="file-document-outline"
+        onPress={onStatement}
+      />
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    columnGap: space.xs,
+    borderRadius: radius.tile,
+  },
+  balance: { maxWidth: '100%', gap: 2 },
+});

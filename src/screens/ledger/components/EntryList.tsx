@@ -1,0 +1,97 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
+import { LongList } from '../../../components/lists/LongList';
+import type { LedgerRow } from '../../../domain/balances';
+import {
+  monthHeading,
+  NO_FILTER,
+  type LedgerFilter,
+} from '../../../domain/ledgerFilter';
+import type { Ledger } from '../../../domain/records';
+import { useMoney } from '../../../state/hooks';
+import { selectListing } from '../../../state/selectors/entries';
+import { useSpotlight } from '../useSpotlight';
+import { EntryRow } from './EntryRow';
+import { ListTools } from './ListTools';
+import { OpeningRow } from './OpeningRow';
+
+interface EntryListProps {
+  ledger: Ledger;
+  filter: LedgerFilter;
+  onFilterChange: (filter: LedgerFilter) => void;
+}
+
+export function EntryList({
+  ledger,
+  filter,
+  onFilterChange,
+}: EntryListProps): ReactNode {
+  const money = useMoney();
+  const [query, setQuery] = useState('');
+  // The rows follow the box, so typing never waits for them.
+  const listedQuery = useDeferredValue(query);
+  const listing = useMemo(
+    () => selectListing(ledger, filter, listedQuery, money),
+    [ledger, filter, listedQuery, money],
+  );
+  const { rows } = listing;
+  const { list, startIndex, markedId } = useSpotlight(rows);
+  const { openingBalanceMinor } = ledger.vendor;
+
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<LedgerRow>) => (
+      <EntryRow
+        {...item}
+        month={monthHeading(item, rows[index - 1])}
+        isMarked={item.entry.id === markedId}
+      />
+    ),
+    [rows, markedId],
+  );
+
+  function showAll(): void {
+    setQuery('');
+    onFilterChange(NO_FILTER);
+  }
+
+  return (
+    <LongList
+      ref={list}
+      data={rows}
+      keyExtractor={({ entry }) => entry.id}
+      renderItem={renderRow}
+      initialScrollIndex={startIndex}
+      ListHeaderComponent={
+        <ListTools
+          totals={listing}
+          query={query}
+          onQueryChange={setQuery}
+          filter={filter}
+          onFilterChange={onFilterChange}
+        />
+      }
+      ListEmptyComponent={
+        ledger.entries.length === 0 ? (
+          <BlankList
+            icon="book-open-page-variant-outline"
+            title="No entries. Add a purchase or payment."
+          />
+        ) : (
+          <NothingMatches label="Clear search and filter" onClear={showAll} />
+        )
+      }
+      ListFooterComponent={
+        listing.isWholeLedger && openingBalanceMinor !== 0 ? (
+          <OpeningRow balanceMinor={openingBalanceMinor} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsKeyboardOpen } from '../../../components/layout/useIsKeyboardOpen';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { SearchBox } from '../../../components/lists/SearchBox';
+import type { Totals } from '../../../domain/balances';
+import type { LedgerFilter } from '../../../domain/ledgerFilter';
+import { space } from '../../../theme/sizes';
+import { FilterButton } from './FilterButton';
+import { FilterChips } from './FilterChips';
+import { TotalTile } from './TotalTile';
+
+interface ListToolsProps {
+  totals: Totals;
+  query: string;
+  onQueryChange: (query: string) => void;
+  filter: LedgerFilter;
+  onFilterChange: (filter: LedgerFilter) => void;
+}
+
+/** The totals, search and filter, which scroll away with the rows. */
+export function ListTools({
+  totals,
+  query,
+  onQueryChange,
+  filter,
+  onFilterChange,
+}: ListToolsProps): ReactNode {
+  // On a small phone, the totals would push the search box under the keyboard.
+  const isSearching = useIsKeyboardOpen();
+  return (
+    <View style={styles.tools}>
+      {!isSearching && (
+        <WrapRow of="blocks">
+          <TotalTile
+            label="Purchases"
+            accent="red"
+            minor={totals.purchasesMinor}
+          />
+          <TotalTile
+            label="Payments"
+            accent="green"
+            minor={totals.paymentsMinor}
+          />
+        </WrapRow>
+      )}
+      <View>
+        <View style={styles.search}>
+          <SearchBox
+            label="Search this ledger"
+            query={query}
+            onChange={onQueryChange}
+            style={styles.box}
+          />
+          <FilterButton filter={filter} onChange={onFilterChange} />
+        </View>
+        <FilterChips filter={filter} onChange={onFilterChange} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: space.md, paddingBottom: space.md },
+  search: { flexDirection: 'row', gap: space.md },
+  box: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { SearchBox } from '../../components/lists/SearchBox';
+import { space } from '../../theme/sizes';
+import { SearchResults } from './components/SearchResults';
+
+export function SearchScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  // The results follow the box, so neither opening nor typing waits for them.
+  const listedQuery = useDeferredValue<string | null>(query, null);
+
+  const header = (
+    <>
+      <TitleBar title="Search entries" />
+      <SearchBox
+        label="Note, reference or amount"
+        query={query}
+        onChange={setQuery}
+        autoFocus
+        style={styles.box}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      {listedQuery !== null && (
+        <SearchResults query={listedQuery} onQueryChange={setQuery} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { marginHorizontal: space.lg, marginBottom: space.lg },
+});

@@ -1,0 +1,36 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
+import { EntryCard } from '../../../components/lists/EntryCard';
+import type { Entry } from '../../../domain/records';
+import { useStoreDispatch, useStoreSelector } from '../../../state/hooks';
+import { selectLedger } from '../../../state/selectors/book';
+import { spotlight } from '../../../state/slices/spotlight';
+import { space } from '../../../theme/sizes';
+
+export const FoundEntry = memo(function FoundEntryBody({
+  entry,
+}: {
+  entry: Entry;
+}): ReactNode {
+  const dispatch = useStoreDispatch();
+  const openScreen = useOpenScreen();
+  const vendorName = useStoreSelector(
+    state => selectLedger(state, entry.vendorId)?.vendor.name,
+  );
+
+  function showInLedger(): void {
+    dispatch(spotlight.actions.aimed(entry.id));
+    openScreen('Ledger', { vendorId: entry.vendorId });
+  }
+
+  return (
+    <View style={styles.row}>
+      <EntryCard entry={entry} vendorName={vendorName} onPress={showInLedger} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.md },
+});

@@ -1,0 +1,71 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
+import { LongList } from '../../../components/lists/LongList';
+import { useBackToTop } from '../../../components/lists/useBackToTop';
+import { AppText } from '../../../components/ui/AppText';
+import type { Entry } from '../../../domain/records';
+import { countOfEntries } from '../../../domain/wording';
+import { useMoney, useStoreSelector } from '../../../state/hooks';
+import { selectEntryCount, selectLedgers } from '../../../state/selectors/book';
+import { selectFoundEntries } from '../../../state/selectors/entries';
+import { space } from '../../../theme/sizes';
+import { FoundEntry } from './FoundEntry';
+
+interface SearchResultsProps {
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+function renderEntry({ item }: ListRenderItemInfo<Entry>): ReactElement {
+  return <FoundEntry entry={item} />;
+}
+
+export const SearchResults = memo(function SearchResultsBody({
+  query,
+  onQueryChange,
+}: SearchResultsProps): ReactNode {
+  const money = useMoney();
+  const ledgers = useStoreSelector(selectLedgers);
+  const hasEntries = useStoreSelector(selectEntryCount) > 0;
+  const found = useMemo(
+    () => selectFoundEntries(ledgers, query, money),
+    [ledgers, query, money],
+  );
+  const list = useBackToTop<Entry>(query);
+
+  const count = (
+    <AppText variant="label" tone="secondText" style={styles.count}>
+      {countOfEntries(found.length)}
+    </AppText>
+  );
+
+  return (
+    <LongList
+      ref={list}
+      data={found}
+      keyExtractor={entry => entry.id}
+      renderItem={renderEntry}
+      ListHeaderComponent={found.length > 0 ? count : null}
+      ListEmptyComponent={
+        hasEntries ? (
+          <NothingMatches
+            label="Clear search"
+            onClear={() => onQueryChange('')}
+          />
+        ) : (
+          <BlankList
+            icon="text-search"
+            title="No entries yet"
+            message="Open a vendor to add a purchase or payment."
+          />
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  count: { paddingBottom: space.md },
+});

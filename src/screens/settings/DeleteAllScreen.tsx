@@ -1,0 +1,61 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { TextField } from '../../components/forms/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { Panel } from '../../components/ui/Panel';
+import { showError, showSuccess } from '../../components/ui/toasts';
+import { useTask } from '../../components/ui/useTask';
+import { useStoreDispatch } from '../../state/hooks';
+import { deleteAllData } from '../../state/thunks/deleteAllData';
+import { WhatWillGo } from './components/WhatWillGo';
+
+export function DeleteAllScreen(): ReactNode {
+  const dispatch = useStoreDispatch();
+  const { control, watch } = useForm({ defaultValues: { word: '' } });
+  const task = useTask('Could not delete your data, try again');
+  const isConfirmed = watch('word').trim() === 'DELETE';
+
+  usePreventRemove(task.isBusy, () =>
+    showError('Deleting has begun and cannot be stopped'),
+  );
+
+  async function deleteAll(): Promise<void> {
+    Keyboard.dismiss();
+    await dispatch(deleteAllData());
+    showSuccess('All data deleted');
+  }
+
+  return (
+    <Screen
+      header={<TitleBar title="Delete all data" />}
+      footer={
+        <ActionButton
+          label="Delete all data"
+          accent="red"
+          disabled={!isConfirmed}
+          busy={task.isBusy}
+          onPress={() => task.run(deleteAll)}
+        />
+      }
+    >
+      <ScrollBody>
+        <WhatWillGo />
+        <Panel>
+          <TextField
+            control={control}
+            name="word"
+            label="Type DELETE to confirm"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Panel>
+      </ScrollBody>
+    </Screen>
+  );
+}

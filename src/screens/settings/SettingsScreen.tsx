@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { displayName, version } from '../../../app.json';
+import { useOpenScreen } from '../../app/navigation/useOpenScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
+import { BusinessCard } from './components/BusinessCard';
+import { SummaryButton } from './components/SummaryButton';
+import { TitledCard } from './components/TitledCard';
+
+export function SettingsScreen(): ReactNode {
+  const openScreen = useOpenScreen();
+  return (
+    <Screen header={<TitleBar title="Settings" />}>
+      <ScrollBody>
+        <BusinessCard />
+        <TitledCard
+          title="Your data"
+          message="Your book is kept on this phone alone, with no cloud backup. The export lists every vendor's totals and balance."
+        >
+          <SummaryButton label="Export all data (PDF)" />
+        </TitledCard>
+        <TitledCard
+          title="Start over"
+          tone="red"
+          message="Remove everything that Dueleaf keeps, as before handing this phone on."
+        >
+          <ActionButton
+            label="Delete all data"
+            icon="trash-can-outline"
+            accent="red"
+            outlined
+            onPress={() => openScreen('DeleteAll')}
+          />
+        </TitledCard>
+        <AppText variant="small" tone="secondText" centered>
+          {displayName} {version}
+        </AppText>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { usePdfSheet } from '../../../components/pdf/usePdfSheet';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import type { PrintJob } from '../../../documents/printJob';
+import { summaryDocument } from '../../../documents/summaryDocument';
+import { dayOf } from '../../../domain/days';
+import { buildSummary } from '../../../domain/summary';
+import { useMoney, useStoreSelector } from '../../../state/hooks';
+import {
+  selectBusinessName,
+  selectCollator,
+  selectLedgers,
+} from '../../../state/selectors/book';
+
+/** Exports every vendor's balance as a PDF. */
+export function SummaryButton({ label }: { label: string }): ReactNode {
+  const money = useMoney();
+  const businessName = useStoreSelector(selectBusinessName);
+  const ledgers = useStoreSelector(selectLedgers);
+  const collator = useStoreSelector(selectCollator);
+  const pdf = usePdfSheet();
+
+  function writePdf(): PrintJob {
+    return summaryDocument(
+      buildSummary(businessName, ledgers, collator),
+      money,
+      dayOf(new Date()),
+    );
+  }
+
+  return (
+    <ActionButton
+      label={label}
+      icon="file-export-outline"
+      outlined
+      busy={pdf.busyWith !== null}
+      onPress={() => pdf.open('share', writePdf)}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../../../components/ui/AppText';
+import { Notice } from '../../../components/ui/Notice';
+import { Panel } from '../../../components/ui/Panel';
+import { countOfEntries, countOfVendors } from '../../../domain/wording';
+import { useStoreSelector } from '../../../state/hooks';
+import {
+  selectEntryCount,
+  selectVendorCount,
+} from '../../../state/selectors/book';
+import { SummaryButton } from './SummaryButton';
+
+export function WhatWillGo(): ReactNode {
+  // A book that cannot be read can be neither counted nor exported.
+  const isReadable = useStoreSelector(state => state.book.status === 'open');
+  const vendors = countOfVendors(useStoreSelector(selectVendorCount));
+  const entries = countOfEntries(useStoreSelector(selectEntryCount));
+
+  const message = (
+    <>
+      Your business details,{' '}
+      <AppText variant="emphasis">
+        {isReadable ? `${vendors}, ${entries}` : 'every vendor, every entry'}
+      </AppText>{' '}
+      and the PDFs kept in this app will be removed. Copies you sent or saved
+      elsewhere remain.
+    </>
+  );
+
+  return (
+    <Panel>
+      <Notice
+        icon="delete-forever-outline"
+        accent="red"
+        title="This cannot be undone"
+        message={message}
+      />
+      {isReadable && (
+        <SummaryButton label="Export a summary of balances first" />
+      )}
+    </Panel>
+  );
+}

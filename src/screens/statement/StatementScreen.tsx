@@ -1,0 +1,79 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import type { RouteProps } from '../../app/navigation/routeParams';
+import { PeriodControl } from '../../components/forms/PeriodControl';
+import { Screen } from '../../components/layout/Screen';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { BlankList } from '../../components/lists/BlankList';
+import type { PrintJob } from '../../documents/printJob';
+import { statementDocument } from '../../documents/statementDocument';
+import { dayOf } from '../../domain/days';
+import { MAX_STATEMENT_ROWS } from '../../domain/limits';
+import { isBackwards, type Period } from '../../domain/periods';
+import type { Ledger } from '../../domain/records';
+import { isTooLong } from '../../domain/statement';
+import { countOfEntries, formatCount } from '../../domain/wording';
+import { useLedger, useMoney, useStoreSelector } from '../../state/hooks';
+import { selectBusinessName } from '../../state/selectors/book';
+import { selectStatement } from '../../state/selectors/entries';
+import { StatementActions } from './components/StatementActions';
+import { StatementList } from './components/StatementList';
+
+interface StatementPreviewProps {
+  ledger: Ledger;
+  startingPeriod: Period | null;
+}
+
+function StatementPreview({
+  ledger,
+  startingPeriod,
+}: StatementPreviewProps): ReactNode {
+  const money = useMoney();
+  const businessName = useStoreSelector(selectBusinessName);
+  const [period, setPeriod] = useState(startingPeriod);
+  const statement = useMemo(
+    () => selectStatement(ledger, businessName, period, dayOf(new Date())),
+    [ledger, businessName, period],
+  );
+  const canShow = !isBackwards(period) && !isTooLong(statement);
+
+  // The day is read again, as the preview may have stayed open overnight.
+  function writePdf(): PrintJob {
+    const today = dayOf(new Date());
+    return statementDocument(
+      selectStatement(ledger, businessName, period, today),
+      money,
+      today,
+    );
+  }
+
+  return (
+    <Screen
+      header={<TitleBar title="Statement" subtitle={ledger.vendor.name} />}
+      footer={
+        canShow && (
+          <StatementActions statement={statement} writePdf={writePdf} />
+        )
+      }
+    >
+      <StatementList statement={canShow ? statement : null}>
+        <PeriodControl period={period} onChange={setPeriod} />
+        {isTooLong(statement) && (
+          <BlankList
+            icon="calendar-range"
+            title={`This period has ${countOfEntries(statement.rows.length)}`}
+            message={`A statement holds up to ${formatCount(MAX_STATEMENT_ROWS)}. Choose a shorter period.`}
+          />
+        )}
+      </StatementList>
+    </Screen>
+  );
+}
+
+export function StatementScreen({ route }: RouteProps<'Statement'>): ReactNode {
+  const ledger = useLedger(route.params.vendorId);
+  return (
+    ledger && (
+      <StatementPreview ledger={ledger} startingPeriod={route.params.period} />
+    )
+  );
+}

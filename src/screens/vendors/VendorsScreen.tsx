@@ -1,0 +1,44 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/layout/Screen';
+import { useScaledBasis } from '../../components/layout/useScaledBasis';
+import { WrapRow } from '../../components/layout/WrapRow';
+import { SearchBox } from '../../components/lists/SearchBox';
+import type { VendorOrder } from '../../domain/vendorList';
+import { space } from '../../theme/sizes';
+import { AddVendorButton } from './components/AddVendorButton';
+import { PayablesHeader } from './components/PayablesHeader';
+import { SortToggle } from './components/SortToggle';
+import { VendorList } from './components/VendorList';
+
+export function VendorsScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<VendorOrder>('recent');
+  // The list follows the box, so typing never waits for it.
+  const listedQuery = useDeferredValue(query);
+  const wide = useScaledBasis(160);
+
+  return (
+    <Screen header={<PayablesHeader />}>
+      <WrapRow of="blocks" style={styles.tools}>
+        <SearchBox
+          label="Search vendors"
+          query={query}
+          onChange={setQuery}
+          style={wide}
+        />
+        <SortToggle order={order} onChange={setOrder} />
+      </WrapRow>
+      <VendorList order={order} query={listedQuery} onQueryChange={setQuery} />
+      <AddVendorButton />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,84 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from 'react-native-paper';
+import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
+import { useScaledBasis } from '../../../components/layout/useScaledBasis';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { TappableCard } from '../../../components/lists/TappableCard';
+import { AmountText } from '../../../components/ui/AmountText';
+import { AppText } from '../../../components/ui/AppText';
+import { formatDay } from '../../../domain/days';
+import { initialsOf } from '../../../domain/text';
+import type { VendorStanding } from '../../../domain/vendorList';
+import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { useMoney } from '../../../state/hooks';
+import { space } from '../../../theme/sizes';
+import { textStyles } from '../../../theme/textStyles';
+import { balanceTone } from '../../../theme/tones';
+import { useAppTheme } from '../../../theme/useAppTheme';
+
+export const VendorCard = memo(function VendorCardBody({
+  standing,
+}: {
+  standing: VendorStanding;
+}): ReactNode {
+  const { vendor, balanceMinor } = standing;
+  const { palette } = useAppTheme();
+  const money = useMoney();
+  const openScreen = useOpenScreen();
+  const roomForName = useScaledBasis(96);
+  const tone = balanceTone(balanceMinor);
+  const lastEntry = vendor.lastEntryAt && formatDay(vendor.lastEntryAt);
+  const spokenActivity = lastEntry
+    ? `last entry ${lastEntry}`
+    : 'no entries yet';
+
+  return (
+    <View style={styles.row}>
+      <TappableCard
+        label={`${vendor.name}, ${describeBalance(balanceMinor, money)}, ${spokenActivity}`}
+        onPress={() => openScreen('Ledger', { vendorId: vendor.id })}
+        contentStyle={styles.content}
+      >
+        <Avatar.Text
+          label={initialsOf(vendor.name)}
+          size={44}
+          color={palette.secondText}
+          maxFontSizeMultiplier={1}
+          labelStyle={styles.initials}
+          style={{ backgroundColor: palette.muted }}
+        />
+        <WrapRow of="ends" style={styles.words}>
+          <View style={[styles.lines, roomForName]}>
+            <AppText variant="subtitle">{vendor.name}</AppText>
+            <AppText variant="small" tone="secondText">
+              {lastEntry ?? 'No entries yet'}
+            </AppText>
+          </View>
+          <View style={[styles.lines, styles.balance]}>
+            <AppText
+              variant={balanceMinor === 0 ? 'subtitle' : 'small'}
+              tone={tone}
+            >
+              {balanceLabel(balanceMinor)}
+            </AppText>
+            {balanceMinor !== 0 && (
+              <AmountText variant="strong" tone={tone}>
+                {money.withSymbol(balanceMinor)}
+              </AmountText>
+            )}
+          </View>
+        </WrapRow>
+      </TappableCard>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.md },
+  content: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  initials: { ...textStyles.strong, lineHeight: 44 },
+  words: { flex: 1 },
+  lines: { gap: 2 },
+  balance: { maxWidth: '100%', marginStart: 'auto', alignItems: 'flex-end' },
+});

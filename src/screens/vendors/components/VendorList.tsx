@@ -1,0 +1,74 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
+import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
+import { LongList } from '../../../components/lists/LongList';
+import { useBackToTop } from '../../../components/lists/useBackToTop';
+import {
+  searchVendors,
+  type VendorOrder,
+  type VendorStanding,
+} from '../../../domain/vendorList';
+import { useStoreSelector } from '../../../state/hooks';
+import { selectSortedVendors } from '../../../state/selectors/vendors';
+import { space } from '../../../theme/sizes';
+import { ADD_BUTTON_SIZE } from './AddVendorButton';
+import { VendorCard } from './VendorCard';
+
+interface VendorListProps {
+  order: VendorOrder;
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+function renderVendor({
+  item,
+}: ListRenderItemInfo<VendorStanding>): ReactElement {
+  return <VendorCard standing={item} />;
+}
+
+export const VendorList = memo(function VendorListBody({
+  order,
+  query,
+  onQueryChange,
+}: VendorListProps): ReactNode {
+  const openScreen = useOpenScreen();
+  const all = useStoreSelector(state => selectSortedVendors(state, order));
+  const listed = useMemo(() => searchVendors(all, query), [all, query]);
+  const list = useBackToTop<VendorStanding>(`${order} ${query}`);
+
+  const blank =
+    all.length > 0 ? (
+      <NothingMatches label="Clear search" onClear={() => onQueryChange('')} />
+    ) : (
+      <BlankList
+        icon="storefront-outline"
+        title="No vendors yet"
+        message="Add the first shop or supplier that you buy from."
+        action={{
+          label: 'Add vendor',
+          onPress: () => openScreen('VendorForm', {}),
+        }}
+      />
+    );
+
+  return (
+    <LongList
+      ref={list}
+      data={listed}
+      keyExtractor={({ vendor }) => vendor.id}
+      renderItem={renderVendor}
+      ListEmptyComponent={blank}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: ADD_BUTTON_SIZE + space.xl,
+  },
+});
