@@ -1,0 +1,24 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+import type { Services } from '../src/services/services';
+import { writeSampleBook } from './sampleBook';
+import { BrowserDayPicker } from './standIns/BrowserDayPicker';
+import { browserPdfRenderer, browserSharer } from './standIns/browserFiles';
+import { createBrowserStorage } from './standIns/browserStorage';
+
+const wantsSample = new URLSearchParams(location.search).has('sample');
+
+const services: Services = {
+  storage: createBrowserStorage(wantsSample ? 'dueleaf-sample' : 'dueleaf'),
+  pdfRenderer: browserPdfRenderer,
+  sharer: browserSharer,
+  DayPicker: BrowserDayPicker,
+  locale: new Intl.NumberFormat().resolvedOptions().locale,
+};
+
+if (wantsSample && (await services.storage.getAllKeys()).length === 0) {
+  await writeSampleBook(services);
+}
+
+const phone = document.body.appendChild(document.createElement('main'));
+createRoot(phone).render(<App services={services} />);

@@ -1,0 +1,44 @@
+@font-face {
+  font-family: Roboto-Regular;
+  src: url('../src/assets/fonts/Roboto-Regular.ttf');
+}
+@font-face {
+  font-family: Roboto-Medium;
+  src: url('../src/assets/fonts/Roboto-Medium.ttf');
+}
+@font-face {
+  font-family: Roboto-Bold;
+  src: url('../src/assets/fonts/Roboto-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+body {
+  display: grid;
+  place-items: center;
+  height: 100dvh;
+  margin: 0;
+  background: #cbd5e1;
+  color-scheme: light dark;
+}
+
+main {
+  position: relative;
+  display: flex;
+  width: min(100vw, 412px);
+  height: min(100dvh, 915px);
+  overflow: hidden;
+}
+
+/* Android's picker brings its own padding, and the browser's does not. */
+select {
+  margin: 0 8px;
+}
+input[type='date'] {
+  padding: 14px;
+  border: 1px solid gray;
+  border-radius: 12px;
+  font: 16px Roboto-Regular;
+}

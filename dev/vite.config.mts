@@ -1,0 +1,18 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { printPlugin } from './server/printPlugin.mts';
+
+// With `.web.js` first, each library finds its own web build.
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+export default defineConfig({
+  root: import.meta.dirname,
+  plugins: [react(), printPlugin()],
+  server: { host: '127.0.0.1' },
+  define: { __DEV__: 'true', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: {
+    // React Native libraries ship JSX in .js files.
+    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  },
+});
