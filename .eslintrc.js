@@ -1,4 +1,136 @@
+const NOT_IN_THE_APP = {
+  group: [
+    '**/dev/**',
+    '**/test/**',
+    '**/bench/**',
+    'react-native-web',
+    'react-dom',
+    'node:*',
+  ],
+  message: 'src/ is what ships to the phone.',
+};
+const NATIVE_LIBRARIES = {
+  group: [
+    '@react-native-async-storage/*',
+    'react-native-html-to-pdf',
+    '@dr.pogodin/react-native-fs',
+    'react-native-share',
+    '@react-native-community/datetimepicker',
+    '**/services/*/phone*',
+  ],
+  message:
+    "Use a service's interface. Only index.js hands in the phone's version.",
+};
+const STORAGE = {
+  group: ['**/services/storage/*', '**/state/storage/*'],
+  allowTypeImports: true,
+  message: 'Only state/ calls storage.',
+};
+const FRAMEWORKS = {
+  group: [
+    'react*',
+    '@react*/*',
+    '@reduxjs/*',
+    '**/app/**',
+    '**/screens/**',
+    '**/components/**',
+    '**/state/**',
+    '**/services/**',
+  ],
+  message: 'domain/ and documents/ are plain functions on plain data.',
+};
+
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'indexedDB',
+];
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const GLOBALS_HERMES_LACKS = ['structuredClone', 'TextDecoder', 'crypto'];
+const INTL_HERMES_LACKS = [
+  'supportedValuesOf',
+  'DisplayNames',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Segmenter',
+];
+
+function forbidImports(...patterns) {
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [NOT_IN_THE_APP, ...patterns] },
+    ],
+  };
+}
+
 module.exports = {
   root: true,
   extends: '@react-native',
+  ignorePatterns: ['build/', 'ios/Pods/', 'vendor/', '!.*.js'],
+  overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    {
+      files: ['{src,dev,bench}/**/*.{ts,tsx,mts}'],
+      extends: 'plugin:@typescript-eslint/strict',
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+        '@typescript-eslint/consistent-type-assertions': [
+          'error',
+          { assertionStyle: 'never' },
+        ],
+        // Redux Toolkit's way to remove a key from a slice.
+        '@typescript-eslint/no-dynamic-delete': 'off',
+      },
+    },
+    {
+      files: ['src/**'],
+      rules: {
+        ...forbidImports(NATIVE_LIBRARIES, STORAGE),
+        // What the console prints reaches the system log.
+        'no-console': 'error',
+        'no-empty': 'error',
+        'no-restricted-globals': [
+          'error',
+          'globalThis',
+          ...BROWSER_GLOBALS,
+          ...NETWORK_GLOBALS,
+          ...GLOBALS_HERMES_LACKS,
+        ],
+        'no-restricted-properties': [
+          'error',
+          { property: 'toSorted' },
+          { property: 'formatToParts' },
+          { object: 'Object', property: 'groupBy' },
+          ...INTL_HERMES_LACKS.map(property => ({ object: 'Intl', property })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: "Literal[value='web']",
+            message: 'src/ knows of no browser.',
+          },
+        ],
+        'react-native/no-color-literals': 'error',
+      },
+    },
+    { files: ['src/services/**'], rules: forbidImports() },
+    { files: ['src/state/**'], rules: forbidImports(NATIVE_LIBRARIES) },
+    {
+      files: ['src/{domain,documents}/**'],
+      rules: forbidImports(NATIVE_LIBRARIES, FRAMEWORKS),
+    },
+    {
+      files: ['test/**'],
+      excludedFiles: ['test/browser/**'],
+      extends: 'plugin:jest/recommended',
+    },
+  ],
 };

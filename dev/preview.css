@@ -42,3 +42,10 @@ input[type='date'] {
   border-radius: 12px;
   font: 16px Roboto-Regular;
 }
+
+/* On a phone, a covered screen keeps its layout. The browser's stack would
+   collapse it, and its list would lose its place and mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -5,8 +5,10 @@ import { printPlugin } from './server/printPlugin.mts';
 // With `.web.js` first, each library finds its own web build.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  // A cache for each mode lets the tests run beside an open preview.
+  cacheDir: `../node_modules/.vite/${mode}`,
   plugins: [react(), printPlugin()],
   server: { host: '127.0.0.1' },
   define: { __DEV__: 'true', global: 'globalThis' },
@@ -15,4 +17,4 @@ export default defineConfig({
     // React Native libraries ship JSX in .js files.
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
   },
-});
+}));

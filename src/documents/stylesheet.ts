@@ -17,7 +17,7 @@ export const TEXT: Font = { size: 12, line: 16 };
 export const GAP = 12;
 /** The right-hand side of the heading, which holds our words and not the user's. */
 export const ASIDE_WIDTH = 250;
-export const FOOTER_HEIGHT = 28;
+export const FOOTER_HEIGHT = 24;
 
 // Each of these is both sides together, with the borders.
 export const ROW_PADDING = 9;
@@ -32,7 +32,7 @@ export const stylesheet = markup`
   @page { size: ${PAPER.widthPt}pt ${PAPER.heightPt}pt; margin: ${PAPER.marginPt}pt; }
   * { box-sizing: border-box; margin: 0; }
   body {
-    min-width: ${PAGE_WIDTH}px; color: ${ink.text}; ${font(TEXT)};
+    min-width: ${PAGE_WIDTH}px; margin: 0 1px; color: ${ink.text}; ${font(TEXT)};
     font-family: Roboto, "Helvetica Neue", "Noto Sans", Arial, sans-serif;
     overflow-wrap: break-word; -webkit-text-size-adjust: none;
     print-color-adjust: exact; -webkit-print-color-adjust: exact;

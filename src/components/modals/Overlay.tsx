@@ -40,6 +40,7 @@ export function Overlay({
   }, []);
 
   const isSheet = kind === 'sheet';
+  const corners = isSheet ? styles.sheet : styles.dialog;
   const card = {
     maxHeight: height - insets.top - insets.bottom - TOUCH_TARGET,
     paddingBottom: isSheet ? insets.bottom : 0,
@@ -54,10 +55,9 @@ export function Overlay({
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Close"
         style={isSheet ? styles.atBottom : styles.inset}
+        contentContainerStyle={corners}
       >
-        <View
-          style={[styles.card, isSheet ? styles.sheet : styles.dialog, card]}
-        >
+        <View style={[styles.card, corners, card]}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

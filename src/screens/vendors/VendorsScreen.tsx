@@ -1,5 +1,6 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useScaledBasis } from '../../components/layout/useScaledBasis';
 import { WrapRow } from '../../components/layout/WrapRow';
@@ -17,6 +18,13 @@ export function VendorsScreen(): ReactNode {
   // The list follows the box, so typing never waits for it.
   const listedQuery = useDeferredValue(query);
   const wide = useScaledBasis(160);
+  const openScreen = useOpenScreen();
+
+  const addVendor = useCallback(() => {
+    // A search left in the box could hide the new vendor.
+    setQuery('');
+    openScreen('VendorForm', {});
+  }, [openScreen]);
 
   return (
     <Screen header={<PayablesHeader />}>
@@ -29,8 +37,13 @@ export function VendorsScreen(): ReactNode {
         />
         <SortToggle order={order} onChange={setOrder} />
       </WrapRow>
-      <VendorList order={order} query={listedQuery} onQueryChange={setQuery} />
-      <AddVendorButton />
+      <VendorList
+        order={order}
+        query={listedQuery}
+        onQueryChange={setQuery}
+        onAddVendor={addVendor}
+      />
+      <AddVendorButton onPress={addVendor} />
     </Screen>
   );
 }

@@ -2,22 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/useAppTheme';
 
 export const ADD_BUTTON_SIZE = 56;
 
-export function AddVendorButton(): ReactNode {
+export function AddVendorButton({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactNode {
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const openScreen = useOpenScreen();
   return (
     <FAB
       icon="plus"
       accessibilityLabel="Add vendor"
       color={palette.onFill}
-      onPress={() => openScreen('VendorForm', {})}
+      onPress={onPress}
       style={[
         styles.button,
         {

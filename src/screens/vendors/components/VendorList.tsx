@@ -1,7 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
 import { useBackToTop } from '../../../components/lists/useBackToTop';
@@ -20,6 +19,7 @@ interface VendorListProps {
   order: VendorOrder;
   query: string;
   onQueryChange: (query: string) => void;
+  onAddVendor: () => void;
 }
 
 function renderVendor({
@@ -32,8 +32,8 @@ export const VendorList = memo(function VendorListBody({
   order,
   query,
   onQueryChange,
+  onAddVendor,
 }: VendorListProps): ReactNode {
-  const openScreen = useOpenScreen();
   const all = useStoreSelector(state => selectSortedVendors(state, order));
   const listed = useMemo(() => searchVendors(all, query), [all, query]);
   const list = useBackToTop<VendorStanding>(`${order} ${query}`);
@@ -48,7 +48,7 @@ export const VendorList = memo(function VendorListBody({
         message="Add the first shop or supplier that you buy from."
         action={{
           label: 'Add vendor',
-          onPress: () => openScreen('VendorForm', {}),
+          onPress: onAddVendor,
         }}
       />
     );

@@ -1,0 +1,152 @@
+// The file, PDF and share libraries, with the habits that their source shows on each system.
+import { posix } from 'node:path';
+import { Platform } from 'react-native';
+
+const FOLDER = Symbol('folder');
+
+export const device = {
+  disk: new Map(),
+  undeletable: new Set(),
+  outOfBackup: [],
+  sheets: [],
+  isFull: false,
+  /** What the user does with the next share sheet: 'pick', 'cancel' or 'fail'. */
+  sheetOutcome: 'pick',
+  renderMs: 0,
+  files: () =>
+    [...device.disk]
+      .filter(([, content]) => content !== FOLDER)
+      .map(([path]) => path),
+};
+
+export function resetDevice() {
+  Object.assign(device, {
+    disk: new Map(
+      ['/cache', '/tmp', '/documents', '/library'].map(path => [path, FOLDER]),
+    ),
+    undeletable: new Set(),
+    outOfBackup: [],
+    sheets: [],
+    isFull: false,
+    sheetOutcome: 'pick',
+    renderMs: 0,
+  });
+}
+
+const isIos = () => Platform.OS === 'ios';
+const isAtOrUnder = (path, folder) => `${path}/`.startsWith(`${folder}/`);
+
+function mustExist(path) {
+  if (!device.disk.has(path)) {
+    throw new Error(`ENOENT: ${path}`);
+  }
+}
+
+export const fileLibrary = {
+  __esModule: true,
+  CachesDirectoryPath: '/cache',
+  DocumentDirectoryPath: '/documents',
+  get TemporaryDirectoryPath() {
+    return isIos() ? '/tmp/' : '/cache';
+  },
+  get LibraryDirectoryPath() {
+    return isIos() ? '/library' : undefined;
+  },
+  exists: async path => device.disk.has(path),
+  async mkdir(path, options = {}) {
+    for (let folder = path; folder.length > 1; folder = posix.dirname(folder)) {
+      device.disk.set(folder, FOLDER);
+    }
+    if (options.NSURLIsExcludedFromBackupKey) {
+      device.outOfBackup.push(path);
+    }
+  },
+  async copyFile(from, to) {
+    mustExist(from);
+    mustExist(posix.dirname(to));
+    if (
+      device.isFull ||
+      (isIos() && device.disk.has(to)) ||
+      Buffer.byteLength(posix.basename(to)) > 255
+    ) {
+      throw new Error(`Cannot write ${to}`);
+    }
+    device.disk.set(to, device.disk.get(from));
+  },
+  async moveFile(from, to) {
+    await fileLibrary.copyFile(from, to);
+    device.disk.delete(from);
+  },
+  async unlink(target) {
+    mustExist(target);
+    const isStuck = [...device.undeletable].some(path =>
+      isAtOrUnder(path, target),
+    );
+    if (isStuck && isIos()) {
+      throw new Error(`Cannot remove ${target}`);
+    }
+    if (!isStuck) {
+      [...device.disk.keys()]
+        .filter(path => isAtOrUnder(path, target))
+        .forEach(path => device.disk.delete(path));
+    }
+  },
+  async readDir(folder) {
+    mustExist(posix.resolve(folder));
+    return [...device.disk]
+      .filter(([path]) => posix.dirname(path) === posix.resolve(folder))
+      .map(([path, content]) => ({
+        path,
+        name: posix.basename(path),
+        isDirectory: () => content === FOLDER,
+      }));
+  },
+};
+
+export const pdfLibrary = {
+  generatePDF: jest.fn(async ({ html, fileName }) => {
+    if (device.renderMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, device.renderMs));
+    }
+    if (device.isFull && !isIos()) {
+      throw new Error('PDF_WRITE_FAILED');
+    }
+    const filePath = isIos()
+      ? `/tmp/${fileName}.pdf`
+      : `/cache/${fileName}4711.pdf`;
+    // iOS does not look at whether its write worked.
+    if (!device.isFull) {
+      device.disk.set(filePath, html);
+    }
+    return { filePath };
+  }),
+};
+
+async function open({ url, failOnCancel = true, ...options }) {
+  const path = decodeURIComponent(
+    url.replace(/^file:\/\//, '').replace(/[?#].*/, ''),
+  );
+  mustExist(path);
+  if (
+    device.sheetOutcome === 'fail' ||
+    (!isIos() && !isAtOrUnder(path, '/cache'))
+  ) {
+    throw new Error('not_available');
+  }
+  device.sheets.push({
+    ...options,
+    name: posix.basename(path),
+    content: device.disk.get(path),
+  });
+
+  const isCancelled = device.sheetOutcome === 'cancel';
+  if (isCancelled && isIos() && options.saveToFiles) {
+    throw Object.assign(new Error('CANCELLED'), { code: 'CANCELLED' });
+  }
+  if (isCancelled && failOnCancel) {
+    throw new Error('User did not share');
+  }
+  return { success: !isCancelled };
+}
+
+export const shareLibrary = { open };

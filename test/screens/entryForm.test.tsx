@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { aPurchase, aVendor, springLedger } from '../support/builders';
+import {
+  addEntry,
+  balance,
+  entryRows,
+  fill,
+  openLedger,
+  pickDay,
+  tap,
+} from '../support/user';
+
+describe('the amount', () => {
+  test('has the focus, with the number pad', async () => {
+    await openLedger();
+
+    await tap('+ Purchase');
+
+    expect(screen.getByLabelText('Amount').props).toMatchObject({
+      autoFocus: true,
+      keyboardType: 'decimal-pad',
+    });
+  });
+
+  test('shows how it was understood, and the balance that saving would give', async () => {
+    await openLedger(springLedger());
+    await tap('+ Payment');
+
+    await fill('Amount', 'Rs. 1,500/-');
+
+    expect(
+      screen.getByText('After this ₹1,500.00 payment: Advance paid ₹200.00'),
+    ).toBeVisible();
+  });
+
+  test('replaces the old amount in that balance while editing', async () => {
+    await openLedger(springLedger());
+    await tap(/^Payment of ₹100.00/);
+
+    await fill('Amount', '150');
+
+    expect(
+      screen.getByText('After this ₹150.00 payment: You owe ₹1,250.00'),
+    ).toBeVisible();
+  });
+
+  test('stays as typed when it is refused', async () => {
+    await openLedger();
+
+    await addEntry('+ Purchase', '12k');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'That is not an amount. Type it like 1200.50',
+    );
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12k');
+  });
+
+  test('has its error announced', async () => {
+    await openLedger();
+
+    await addEntry('+ Purchase', '1.234');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Use at most 2 decimals',
+    );
+  });
+
+  test('is unchanged by an edit that leaves it alone, on a German phone', async () => {
+    await openLedger({ entries: [aPurchase(1_234_50)] }, 'de-DE');
+
+    await tap(/^Purchase of/, 'Save');
+
+    expect(balance()).toHaveTextContent('You owe 1.234,50 ₹');
+  });
+});
+
+describe('"Pay in full"', () => {
+  test('settles the account', async () => {
+    await openLedger(springLedger());
+
+    await tap('+ Payment', 'Pay in full', 'Save');
+
+    expect(balance()).toHaveTextContent('Settled');
+  });
+
+  test('leaves out the payment being edited', async () => {
+    await openLedger(springLedger());
+
+    await tap(/^Payment of ₹100.00/, 'Pay in full');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1400');
+  });
+
+  test.each([
+    ['+ Payment', 0],
+    ['+ Payment', -500],
+    ['+ Purchase', 500],
+  ])(
+    'is not offered by %s at a balance of %i',
+    async (button, openingBalanceMinor) => {
+      await openLedger({ vendor: aVendor({ openingBalanceMinor }) });
+
+      await tap(button);
+
+      expect(screen.queryByText('Pay in full')).toBeNull();
+    },
+  );
+});
+
+describe('"Save and add another"', () => {
+  async function saveOneAndStay() {
+    await openLedger();
+    await tap('+ Payment');
+    await pickDay('Date', '2026-12-20');
+    await fill('Amount', '40');
+    await fill('Note', 'Cash');
+    await fill('Reference number', 'R1');
+    await tap('Save and add another');
+  }
+
+  test('confirms what it saved', async () => {
+    await saveOneAndStay();
+
+    expect(
+      screen.getByText('Saved the ₹40.00 payment of 20 Dec 2026'),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the type and date, and clears the rest', async () => {
+    await saveOneAndStay();
+
+    await fill('Amount', '60');
+    await tap('Save');
+
+    expect(entryRows()).toEqual([
+      'Payment of ₹60.00 on 20 Dec 2026, Advance paid ₹100.00',
+      'Payment of ₹40.00 on 20 Dec 2026, Cash · R1, Advance paid ₹40.00',
+    ]);
+  });
+
+  test('lets the cleared form be left without a question', async () => {
+    await saveOneAndStay();
+
+    await tap('Back');
+
+    expect(balance()).toHaveTextContent('Advance paid ₹40.00');
+  });
+});
+
+describe('a repeated reference', () => {
+  test('gets a notice that names the earlier purchase', async () => {
+    await openLedger(springLedger());
+    await tap('+ Purchase');
+
+    await fill('Reference number', 'inv-104');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'The ₹1,000.00 purchase of 28 Feb 2026 already has this reference. You can still save.',
+    );
+  });
+
+  test('can still be saved', async () => {
+    await openLedger(springLedger());
+    await tap('+ Purchase');
+    await fill('Amount', '5');
+    await fill('Reference number', 'inv-104');
+
+    await tap('Save');
+
+    expect(balance()).toHaveTextContent('You owe ₹1,305.00');
+  });
+
+  test.each([
+    ['a payment for that bill', '+ Payment'],
+    ['the bill itself', /INV-104/],
+  ])('gets no notice on %s', async (_what, button) => {
+    await openLedger(springLedger());
+    await tap(button);
+
+    await fill('Reference number', 'inv-104');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});

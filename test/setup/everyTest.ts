@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { format } from 'node:util';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+fc.configureGlobal({ seed: 20270107, numRuns: 50 });
+
+let complaints = [];
+
+beforeEach(() => {
+  setTimeZone('Asia/Kolkata');
+  jest.useFakeTimers({ now: new Date('2027-01-07T10:00:00') });
+
+  complaints = [];
+  console.error = console.warn = (...words) =>
+    complaints.push(format(...words));
+});
+
+afterEach(() => {
+  if (complaints.length > 0) {
+    throw new Error(`The test printed a warning:\n${complaints.join('\n')}`);
+  }
+});

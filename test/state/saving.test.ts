@@ -1,0 +1,121 @@
+import {
+  deleteEntry,
+  deleteVendor,
+  saveEntry,
+  saveSettings,
+  saveVendor,
+} from '../../src/state/thunks/changes';
+import { fakePhone } from '../fakes/fakePhone';
+import {
+  aPurchase,
+  aVendor,
+  manyPurchases,
+  storedBook,
+} from '../support/builders';
+import { openStore } from '../support/openStore';
+
+const gupta = {
+  vendor: aVendor({ id: 'gupta' }),
+  entries: manyPurchases(250, { vendorId: 'gupta' }),
+};
+
+test('a small book has exactly three keys', async () => {
+  const phone = fakePhone();
+  const { dispatch } = await openStore(phone);
+
+  await dispatch(
+    saveSettings({ businessName: 'Sharma Traders', currency: 'INR' }),
+  );
+
+  expect(await phone.storage.getAllKeys()).toEqual([
+    'entries',
+    'settings',
+    'vendors',
+  ]);
+});
+
+test('the 251st entry starts a page, in one write with its vendor', async () => {
+  const phone = fakePhone(storedBook([{ entries: manyPurchases(250) }]));
+  const { dispatch } = await openStore(phone);
+
+  await dispatch(saveEntry(aPurchase(100)));
+
+  expect(phone.storage.writtenKeys).toEqual([['vendors', 'entries.1']]);
+});
+
+test('a vendor and its entries go in one write', async () => {
+  const phone = fakePhone(storedBook([gupta, { entries: manyPurchases(300) }]));
+  const { dispatch } = await openStore(phone);
+
+  await dispatch(deleteVendor('metro'));
+
+  expect(phone.storage.writtenKeys).toEqual([
+    ['vendors', 'entries.1', 'entries.2'],
+  ]);
+});
+
+test('an emptied page stays and is used again', async () => {
+  const phone = fakePhone(storedBook([gupta, { entries: manyPurchases(10) }]));
+  const { dispatch } = await openStore(phone);
+
+  await dispatch(deleteVendor('gupta'));
+  expect(phone.storage.values.get('entries')).toBe('[]');
+
+  await dispatch(saveEntry(aPurchase(100)));
+  expect(phone.storage.writtenKeys.at(-1)).toEqual(['vendors', 'entries']);
+});
+
+test('deleting the only entry clears the last entry date', async () => {
+  const entry = aPurchase(100, '2027-01-05');
+  const { dispatch, book } = await openStore(
+    fakePhone(
+      storedBook([
+        { vendor: aVendor({ lastEntryAt: '2027-01-05' }), entries: [entry] },
+      ]),
+    ),
+  );
+
+  await dispatch(deleteEntry('metro', entry.id));
+
+  expect(book().ledgers.metro.vendor.lastEntryAt).toBeNull();
+});
+
+test('15,000 entries are all there after a restart', async () => {
+  const phone = fakePhone(storedBook([{ entries: manyPurchases(14_700) }]));
+  const { dispatch } = await openStore(phone);
+
+  await Promise.all(
+    manyPurchases(300).map(entry => dispatch(saveEntry(entry))),
+  );
+
+  expect((await openStore(phone)).book().ledgers.metro.entries).toHaveLength(
+    15_000,
+  );
+});
+
+test('full pages with every text at its limit are saved and read back', async () => {
+  // JSON writes a control character in six bytes, the most that any character takes.
+  const text = length => '\u0001'.repeat(length);
+  const phone = fakePhone(storedBook());
+  const { dispatch, book } = await openStore(phone);
+
+  for (let index = 0; index < 600; index++) {
+    const id = `vendor-${index}`;
+    await dispatch(
+      saveVendor(
+        aVendor({ id, name: text(100), phone: text(30), note: text(500) }),
+      ),
+    );
+    await dispatch(
+      saveEntry(
+        aPurchase(99_999_999_999, '2027-01-01', {
+          vendorId: id,
+          note: text(500),
+          reference: text(60),
+        }),
+      ),
+    );
+  }
+
+  expect((await openStore(phone)).book()).toEqual(book());
+});
