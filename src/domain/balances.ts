@@ -1,5 +1,5 @@
+import { oldestFirst } from './entryOrder';
 import type { Entry, Ledger } from './records';
-import { compareIso } from './text';
 
 /** An entry with the vendor's balance just after it. */
 export interface LedgerRow {
@@ -50,15 +50,10 @@ export function totalsOf(entries: Entry[]): Totals {
   return { purchasesMinor, paymentsMinor };
 }
 
-/** By date, and within a day in the order entered. */
-export function oldestFirst(a: Entry, b: Entry): number {
-  return compareIso(a.date, b.date) || compareIso(a.createdAt, b.createdAt);
-}
-
 /** Every row of a ledger, oldest first. */
 export function rowsOf({ vendor, entries }: Ledger): LedgerRow[] {
   let runningBalanceMinor = vendor.openingBalanceMinor;
-  return [...entries].sort(oldestFirst).map(entry => {
+  return oldestFirst(entries).map(entry => {
     runningBalanceMinor = balanceAfter(runningBalanceMinor, entry);
     return { entry, runningBalanceMinor };
   });

@@ -1,18 +1,25 @@
-import { oldestFirst } from './balances';
+import { oldestFirst } from './entryOrder';
+import { groupBy } from './groupBy';
 import type { Entry } from './records';
-import type { SearchableEntry } from './search';
 import { fold } from './text';
 
-/** The first other purchase with a purchase's reference: is a bill being entered twice? */
+/** A vendor's purchases that have a reference, by that reference folded. */
+export type Bills = Map<string, Entry[]>;
+
+export function billsOf(entries: Entry[]): Bills {
+  const bills = entries.filter(
+    entry => entry.type === 'purchase' && entry.reference !== null,
+  );
+  return groupBy(bills, bill => fold(bill.reference ?? ''));
+}
+
+/** The first other purchase with this reference: is a bill being entered twice? */
 export function findRepeatedBill(
-  searchables: SearchableEntry[],
+  bills: Bills,
   entryId: string,
   reference: string,
 ): Entry | undefined {
-  const folded = fold(reference);
-  return searchables
-    .filter(searchable => searchable.reference === folded)
-    .map(({ entry }) => entry)
-    .filter(entry => entry.type === 'purchase' && entry.id !== entryId)
-    .sort(oldestFirst)[0];
+  return oldestFirst(bills.get(fold(reference)) ?? []).find(
+    bill => bill.id !== entryId,
+  );
 }

@@ -1,24 +1,28 @@
 import { toDecimalText, type MoneyFormat } from './money';
 import type { Entry } from './records';
 import { fold } from './text';
+import { markLinesHolding, toColumn, type TextColumn } from './textColumn';
 import { bareNumber, digitsOf } from './typedAmount';
 
-/** An entry with its texts prepared once, so that a keystroke only compares. */
-export interface SearchableEntry {
-  entry: Entry;
-  note: string;
-  reference: string;
-  amount: string;
+/** Entries with their texts prepared once, a line each, so that a keystroke only compares. */
+export interface SearchIndex {
+  entries: Entry[];
+  words: TextColumn;
+  amounts: TextColumn;
 }
 
 const UNFINISHED_GROUPING = /^\d{1,3}([., ]\d{0,3})+$/;
 
-export function toSearchable(entry: Entry): SearchableEntry {
+/** A folded query has no tab, so it cannot run from a note on into a reference. */
+function wordsOf({ note, reference }: Entry): string {
+  return `${note ? fold(note) : ''}\t${reference ? fold(reference) : ''}`;
+}
+
+export function indexEntries(entries: Entry[]): SearchIndex {
   return {
-    entry,
-    note: entry.note ? fold(entry.note) : '',
-    reference: entry.reference ? fold(entry.reference) : '',
-    amount: toDecimalText(entry.amountMinor),
+    entries,
+    words: toColumn(entries.map(wordsOf)),
+    amounts: toColumn(entries.map(entry => toDecimalText(entry.amountMinor))),
   };
 }
 
@@ -38,21 +42,20 @@ function amountReadings(query: string, money: MoneyFormat): string[] {
   return [...readings];
 }
 
-/** The entries whose note, reference or amount holds the query, in the order given. */
+/** The entries whose note, reference or amount holds the query, in the index's order. */
 export function searchEntries(
-  searchables: SearchableEntry[],
+  { entries, words, amounts }: SearchIndex,
   query: string,
   money: MoneyFormat,
 ): Entry[] {
   const text = fold(query);
-  const [number, otherNumber] = amountReadings(query, money);
-  return searchables
-    .filter(
-      ({ note, reference, amount }) =>
-        note.includes(text) ||
-        reference.includes(text) ||
-        (number !== undefined && amount.includes(number)) ||
-        (otherNumber !== undefined && amount.includes(otherNumber)),
-    )
-    .map(({ entry }) => entry);
+  if (text === '') {
+    return entries;
+  }
+  const isFound = new Array<boolean>(entries.length).fill(false);
+  markLinesHolding(words, text, isFound);
+  for (const reading of amountReadings(query, money)) {
+    markLinesHolding(amounts, reading, isFound);
+  }
+  return entries.filter((_entry, line) => isFound[line]);
 }

@@ -1,16 +1,16 @@
 import { createMoneyFormat } from '../../src/domain/money';
-import { searchEntries, toSearchable } from '../../src/domain/search';
+import { indexEntries, searchEntries } from '../../src/domain/search';
 import { searchVendors, standingOf } from '../../src/domain/vendorList';
 import { aPurchase, aVendor, rupees } from '../support/builders';
 
 describe('entries', () => {
-  const searchables = [
+  const index = indexEntries([
     aPurchase(1_200_50, '2027-01-01', { note: 'Rice', reference: 'INV-77' }),
     aPurchase(12_00, '2027-01-01', { note: 'Oil (tins)' }),
     aPurchase(9_35, '2027-01-01', { note: 'Café\nmix .*' }),
-  ].map(toSearchable);
+  ]);
   const notesFound = (query, money = rupees) =>
-    searchEntries(searchables, query, money).map(entry => entry.note);
+    searchEntries(index, query, money).map(entry => entry.note);
 
   test.each([
     '1200',

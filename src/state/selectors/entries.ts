@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { oldestFirst, rowsOf } from '../../domain/balances';
+import { rowsOf } from '../../domain/balances';
+import { oldestFirst } from '../../domain/entryOrder';
 import {
   listRows,
   type LedgerFilter,
@@ -8,23 +9,19 @@ import {
 import type { MoneyFormat } from '../../domain/money';
 import type { Period } from '../../domain/periods';
 import type { Day, Entry, Ledger, Ledgers } from '../../domain/records';
-import { findRepeatedBill } from '../../domain/repeatedBill';
-import { searchEntries, toSearchable } from '../../domain/search';
+import { billsOf, findRepeatedBill } from '../../domain/repeatedBill';
+import { indexEntries, searchEntries } from '../../domain/search';
 import { buildStatement, type Statement } from '../../domain/statement';
 import { tidy } from '../../domain/text';
 
-// Each result is kept for as long as the ledger that it came from, and no longer.
-
-const selectRows = weakMapMemoize(rowsOf);
-
-const selectSearchables = weakMapMemoize((entries: Entry[]) =>
-  entries.map(toSearchable),
-);
-
-const selectAllSearchables = weakMapMemoize((ledgers: Ledgers) =>
-  Object.values(ledgers)
-    .flatMap(ledger => selectSearchables(ledger.entries))
-    .sort((a, b) => oldestFirst(b.entry, a.entry)),
+// Each of these is worked out when first needed, and lives as long as its input.
+const rows = weakMapMemoize(rowsOf);
+const bills = weakMapMemoize(billsOf);
+const searchIndex = weakMapMemoize(indexEntries);
+const allNewestFirst = weakMapMemoize((ledgers: Ledgers) =>
+  oldestFirst(
+    Object.values(ledgers).flatMap(ledger => ledger.entries),
+  ).reverse(),
 );
 
 export function selectListing(
@@ -34,9 +31,9 @@ export function selectListing(
   money: MoneyFormat,
 ): LedgerListing {
   const found = tidy(query)
-    ? new Set(searchEntries(selectSearchables(ledger.entries), query, money))
+    ? new Set(searchEntries(searchIndex(ledger.entries), query, money))
     : null;
-  return listRows(selectRows(ledger), filter, found);
+  return listRows(rows(ledger), filter, found);
 }
 
 /** Every vendor's matching entries, newest first. */
@@ -45,7 +42,8 @@ export function selectFoundEntries(
   query: string,
   money: MoneyFormat,
 ): Entry[] {
-  return searchEntries(selectAllSearchables(ledgers), query, money);
+  const all = allNewestFirst(ledgers);
+  return tidy(query) ? searchEntries(searchIndex(all), query, money) : all;
 }
 
 export function selectRepeatedBill(
@@ -54,7 +52,7 @@ export function selectRepeatedBill(
   reference: string,
 ): Entry | undefined {
   return tidy(reference)
-    ? findRepeatedBill(selectSearchables(ledger.entries), entryId, reference)
+    ? findRepeatedBill(bills(ledger.entries), entryId, reference)
     : undefined;
 }
 
@@ -67,7 +65,7 @@ export function selectStatement(
   return buildStatement({
     businessName,
     vendor: ledger.vendor,
-    allRows: selectRows(ledger),
+    allRows: rows(ledger),
     period,
     today,
   });

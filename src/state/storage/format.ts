@@ -20,14 +20,12 @@ export const NOTHING_STORED: StoredBook = {
 // These guards check fields and types only, never a form's rules. They are
 // plain functions because a schema library would triple the launch time.
 
-const ISO_DAY = /^\d{4}-\d\d-\d\d$/;
-
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
 function isDay(value: unknown): boolean {
-  return typeof value === 'string' && ISO_DAY.test(value);
+  return typeof value === 'string' && value.length === 10 && value[4] === '-';
 }
 
 export function isFromNewerApp(settings: unknown): boolean {

@@ -5,8 +5,10 @@ import { UnreadableBookError } from './UnreadableBookError';
 /** A lost last page leaves no gap in the numbers, but it shows here. */
 function hasLostItsLastEntry({ vendor, entries }: Ledger): boolean {
   const { lastEntryAt } = vendor;
+  const lastStoredFirst = [...entries].reverse();
   return (
-    lastEntryAt !== null && !entries.some(entry => entry.date >= lastEntryAt)
+    lastEntryAt !== null &&
+    !lastStoredFirst.some(entry => entry.date >= lastEntryAt)
   );
 }
 

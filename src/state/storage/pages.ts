@@ -1,7 +1,8 @@
 /**
  * A stored list is cut into pages, because Android cannot read back one value
  * of over about 2 MB. These functions leave an untouched page as the same
- * array, which is how `changedPages` knows what to write.
+ * array, which is how `changedPages` knows what to write. An emptied page
+ * stays, so a gap in the page numbers always means damage.
  */
 export type Pages<Item> = Item[][];
 
@@ -13,26 +14,41 @@ export function pageKey(list: ListName, index: number): string {
   return index === 0 ? list : `${list}.${index}`;
 }
 
-/** Adds an item to the first page with room, or to a new page. */
-export function withAdded<Item>(pages: Pages<Item>, item: Item): Pages<Item> {
+/** Finds the record by identity: the store holds the very objects that the pages do. */
+function withSwapped<Item>(
+  pages: Pages<Item>,
+  old: Item,
+  replacements: Item[],
+): Pages<Item> {
+  const holder = pages.find(page => page.includes(old));
+  if (!holder) {
+    throw new Error('The record is on no stored page');
+  }
+  const changed = [...holder];
+  changed.splice(holder.indexOf(old), 1, ...replacements);
+  return pages.map(page => (page === holder ? changed : page));
+}
+
+/** Puts a record in place of its `old` self, or else on the first page with room. */
+export function withSaved<Item>(
+  pages: Pages<Item>,
+  item: Item,
+  old: Item | undefined,
+): Pages<Item> {
+  if (old) {
+    return withSwapped(pages, old, [item]);
+  }
   const roomy = pages.find(page => page.length < PAGE_SIZE);
   return roomy
     ? pages.map(page => (page === roomy ? [...page, item] : page))
     : [...pages, [item]];
 }
 
-export function withReplaced<Item extends { id: string }>(
-  pages: Pages<Item>,
-  item: Item,
-): Pages<Item> {
-  const isOld = ({ id }: Item): boolean => id === item.id;
-  return pages.map(page =>
-    page.some(isOld) ? page.map(old => (isOld(old) ? item : old)) : page,
-  );
+export function withoutOne<Item>(pages: Pages<Item>, old: Item): Pages<Item> {
+  return withSwapped(pages, old, []);
 }
 
-/** An emptied page stays, so a gap in the page numbers always means damage. */
-export function withRemoved<Item>(
+export function withoutEvery<Item>(
   pages: Pages<Item>,
   shouldGo: (item: Item) => boolean,
 ): Pages<Item> {

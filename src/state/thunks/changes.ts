@@ -16,7 +16,7 @@ import { selectIsBookUsable, selectLedger } from '../selectors/book';
 import { book } from '../slices/book';
 import { spotlight } from '../slices/spotlight';
 import { SCHEMA_VERSION } from '../storage/format';
-import { withAdded, withRemoved, withReplaced } from '../storage/pages';
+import { withoutEvery, withoutOne, withSaved } from '../storage/pages';
 import type { RootState, Thunk } from '../store';
 
 // Each change is stored first and shown after. If the write fails, the thunk
@@ -58,9 +58,7 @@ export function saveVendor(draft: VendorDraft): Thunk {
     const before = selectLedger(getState(), draft.id);
     const vendor = vendorFromDraft(draft, before?.vendor, new Date());
     await bookStorage.write(({ vendors }) => ({
-      vendors: before
-        ? withReplaced(vendors, vendor)
-        : withAdded(vendors, vendor),
+      vendors: withSaved(vendors, vendor, before?.vendor),
     }));
     dispatch(
       book.actions.ledgerSaved({ vendor, entries: before?.entries ?? [] }),
@@ -71,8 +69,8 @@ export function saveVendor(draft: VendorDraft): Thunk {
 export function deleteVendor(vendorId: string): Thunk {
   return inTurn(async (dispatch, _getState, { bookStorage }) => {
     await bookStorage.write(({ vendors, entries }) => ({
-      vendors: withRemoved(vendors, vendor => vendor.id === vendorId),
-      entries: withRemoved(entries, entry => entry.vendorId === vendorId),
+      vendors: withoutEvery(vendors, vendor => vendor.id === vendorId),
+      entries: withoutEvery(entries, entry => entry.vendorId === vendorId),
     }));
     dispatch(book.actions.ledgerDeleted(vendorId));
   });
@@ -82,12 +80,12 @@ export function saveEntry(draft: EntryDraft): Thunk {
   return inTurn(async (dispatch, getState, { bookStorage }) => {
     const now = new Date();
     const before = requireLedger(getState(), draft.vendorId);
-    const isNew = findEntry(before, draft.id) === undefined;
+    const old = findEntry(before, draft.id);
     const entry = entryFromDraft(draft, before, now);
     const ledger = withEntry(before, entry, now);
     await bookStorage.write(({ vendors, entries }) => ({
-      vendors: withReplaced(vendors, ledger.vendor),
-      entries: isNew ? withAdded(entries, entry) : withReplaced(entries, entry),
+      vendors: withSaved(vendors, ledger.vendor, before.vendor),
+      entries: withSaved(entries, entry, old),
     }));
     dispatch(book.actions.ledgerSaved(ledger));
     dispatch(spotlight.actions.aimed(entry.id));
@@ -97,10 +95,11 @@ export function saveEntry(draft: EntryDraft): Thunk {
 export function deleteEntry(vendorId: string, entryId: string): Thunk {
   return inTurn(async (dispatch, getState, { bookStorage }) => {
     const before = requireLedger(getState(), vendorId);
+    const old = findEntry(before, entryId);
     const ledger = withoutEntry(before, entryId, new Date());
     await bookStorage.write(({ vendors, entries }) => ({
-      vendors: withReplaced(vendors, ledger.vendor),
-      entries: withRemoved(entries, entry => entry.id === entryId),
+      vendors: withSaved(vendors, ledger.vendor, before.vendor),
+      entries: old ? withoutOne(entries, old) : entries,
     }));
     dispatch(book.actions.ledgerSaved(ledger));
   });
