@@ -60,3 +60,19 @@ test('Back returns to the results, with an edit already in them', async () => {
     'Metro Supplies, Purchase of ₹900.00 on 28 Feb 2026, Rice · INV-104',
   ]);
 });
+
+test('a deleted entry leaves the results, and the others stay', async () => {
+  await search('rice');
+
+  await tap(
+    /^Gupta Dairy, Purchase/,
+    /^Purchase of ₹45.00/,
+    'Delete',
+    'Delete',
+    'Back',
+  );
+
+  expect(entryRows()).toEqual([
+    'Metro Supplies, Purchase of ₹1,000.00 on 28 Feb 2026, Rice · INV-104',
+  ]);
+});

@@ -46,6 +46,31 @@ export function selectFoundEntries(
   return tidy(query) ? searchEntries(searchIndex(all), query, money) : all;
 }
 
+/**
+ * The same results, for a search that began on `indexed` and has seen edits since.
+ * Only the changed ledgers are indexed again, so a save stays quick in a large book.
+ */
+export function selectFoundEntriesSince(
+  indexed: Ledgers,
+  ledgers: Ledgers,
+  query: string,
+  money: MoneyFormat,
+): Entry[] {
+  const found = selectFoundEntries(indexed, query, money);
+  if (ledgers === indexed) {
+    return found;
+  }
+  const hasChanged = (vendorId: string): boolean =>
+    ledgers[vendorId] !== indexed[vendorId];
+  const stillFound = found.filter(entry => !hasChanged(entry.vendorId));
+  const foundAnew = Object.values(ledgers)
+    .filter(({ vendor }) => hasChanged(vendor.id))
+    .flatMap(({ entries }) =>
+      searchEntries(searchIndex(entries), query, money),
+    );
+  return oldestFirst([...stillFound, ...foundAnew]).reverse();
+}
+
 export function selectRepeatedBill(
   ledger: Ledger,
   entryId: string,

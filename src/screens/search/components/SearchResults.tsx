@@ -1,5 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
@@ -9,7 +15,7 @@ import type { Entry } from '../../../domain/records';
 import { countOfEntries } from '../../../domain/wording';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectEntryCount, selectLedgers } from '../../../state/selectors/book';
-import { selectFoundEntries } from '../../../state/selectors/entries';
+import { selectFoundEntriesSince } from '../../../state/selectors/entries';
 import { space } from '../../../theme/sizes';
 import { FoundEntry } from './FoundEntry';
 
@@ -29,9 +35,10 @@ export const SearchResults = memo(function SearchResultsBody({
   const money = useMoney();
   const ledgers = useStoreSelector(selectLedgers);
   const hasEntries = useStoreSelector(selectEntryCount) > 0;
+  const [indexed] = useState(ledgers);
   const found = useMemo(
-    () => selectFoundEntries(ledgers, query, money),
-    [ledgers, query, money],
+    () => selectFoundEntriesSince(indexed, ledgers, query, money),
+    [indexed, ledgers, query, money],
   );
   const list = useBackToTop<Entry>(query);
 
