@@ -43,7 +43,7 @@ export function initialsOf(name: string): string {
   const firstLetters = name
     .split(' ')
     .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return firstLetters.slice(0, 2).join('').toUpperCase();
+  return firstLetters.slice(0, 2).join('').toUpperCase() || [...name][0];
 }
 
 /** Orders days and timestamps, whose ISO forms sort as plain text. */

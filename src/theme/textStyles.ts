@@ -27,3 +27,10 @@ export const textStyles = {
 };
 
 export type TextVariant = keyof typeof textStyles;
+
+const LARGE_VARIANTS: TextVariant[] = ['headline', 'figure', 'title'];
+
+/** As in the systems' own apps, text that is large already grows less. */
+export function maxScaleOf(variant: TextVariant): number {
+  return LARGE_VARIANTS.includes(variant) ? 1.35 : MAX_TEXT_SCALE;
+}

@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
     padding: space.md,
+    paddingEnd: space.sm,
   },
   value: { flex: 1 },
 });

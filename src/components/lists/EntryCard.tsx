@@ -75,9 +75,7 @@ export function EntryCard({
       </WrapRow>
       {(details !== '' || balance !== '') && (
         <WrapRow of="ends">
-          <AppText variant="detail" numberOfLines={2} style={styles.details}>
-            {details}
-          </AppText>
+          <AppText variant="detail">{details}</AppText>
           <AppText variant="small" tone="secondText" style={styles.figure}>
             {balance}
           </AppText>
@@ -96,6 +94,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   day: { flexGrow: 1 },
-  details: { maxWidth: '100%' },
-  figure: { maxWidth: '100%', marginStart: 'auto', textAlign: 'right' },
+
+  figure: { marginStart: 'auto', textAlign: 'right' },
 });

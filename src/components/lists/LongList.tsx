@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { space } from '../../theme/sizes';
 
 type LongListProps<Item> = FlashListProps<Item> & {
@@ -19,7 +19,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
       contentContainerStyle={styles.content}
       {...props}

@@ -1,19 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from './AppText';
 
 /** An amount is never cut off or broken: with too little room, it shrinks. */
-export function AmountText({ style, ...textProps }: AppTextProps): ReactNode {
-  return (
-    <AppText
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={[styles.amount, style]}
-      {...textProps}
-    />
-  );
+export function AmountText(props: AppTextProps): ReactNode {
+  return <AppText numberOfLines={1} adjustsFontSizeToFit {...props} />;
 }
-
-const styles = StyleSheet.create({
-  amount: { maxWidth: '100%' },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  MAX_TEXT_SCALE,
+  maxScaleOf,
   textStyles,
   type TextVariant,
 } from '../../theme/textStyles';
@@ -24,11 +24,12 @@ export function AppText({
   const { palette } = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[
+        styles.text,
         textStyles[variant],
         { color: palette[tone] },
-        centered ? styles.centered : styles.leading,
+        centered && styles.centered,
         style,
       ]}
       {...textProps}
@@ -37,7 +38,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // With no alignment, an Arabic name would stand on the other side from its row.
+  text: { maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
-  // Otherwise an Arabic name would line up on the other side from its row.
-  leading: { textAlign: 'left' },
 });

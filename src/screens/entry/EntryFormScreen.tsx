@@ -5,6 +5,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { WrapRow } from '../../components/layout/WrapRow';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
@@ -29,17 +30,21 @@ function EntryForm(target: EntryTarget): ReactNode {
   const { control } = form;
   const title = `${stored ? 'Edit' : 'New'} ${form.watch('type')}`;
 
+  // Stacked above the keyboard, two large buttons would leave no room for a field.
+  const isCramped = useIsCramped();
+
+  const secondButton = stored ? (
+    <DeleteEntryButton entry={stored} onDelete={remove} />
+  ) : (
+    <ActionButton
+      label="Save and add another"
+      outlined
+      onPress={saveAndAddAnother}
+    />
+  );
   const buttons = (
     <WrapRow of="blocks">
-      {stored ? (
-        <DeleteEntryButton entry={stored} onDelete={remove} />
-      ) : (
-        <ActionButton
-          label="Save and add another"
-          outlined
-          onPress={saveAndAddAnother}
-        />
-      )}
+      {!isCramped && secondButton}
       <ActionButton label="Save" busy={isSaving} onPress={save} />
     </WrapRow>
   );
@@ -65,6 +70,7 @@ function EntryForm(target: EntryTarget): ReactNode {
           />
           <ReferenceField control={control} ledger={ledger} />
         </Panel>
+        {isCramped && secondButton}
       </ScrollBody>
       <LeaveGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
     </Screen>

@@ -3,6 +3,7 @@ import type { RouteProps } from '../../app/navigation/routeParams';
 import { PeriodControl } from '../../components/forms/PeriodControl';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { BlankList } from '../../components/lists/BlankList';
 import type { PrintJob } from '../../documents/printJob';
 import { statementDocument } from '../../documents/statementDocument';
@@ -15,8 +16,9 @@ import { countOfEntries, formatCount } from '../../domain/wording';
 import { useLedger, useMoney, useStoreSelector } from '../../state/hooks';
 import { selectBusinessName } from '../../state/selectors/book';
 import { selectStatement } from '../../state/selectors/entries';
-import { StatementActions } from './components/StatementActions';
+import { PdfButtons } from './components/PdfButtons';
 import { StatementList } from './components/StatementList';
+import { WhoOwesWhom } from './components/WhoOwesWhom';
 
 interface StatementPreviewProps {
   ledger: Ledger;
@@ -36,6 +38,10 @@ function StatementPreview({
   );
   const canShow = !isBackwards(period) && !isTooLong(statement);
 
+  // Pinned in very large text, the sentence would leave no room for the statement.
+  const isCramped = useIsCramped();
+  const sentence = <WhoOwesWhom statement={statement} />;
+
   // The day is read again, as the preview may have stayed open overnight.
   function writePdf(): PrintJob {
     const today = dayOf(new Date());
@@ -51,12 +57,16 @@ function StatementPreview({
       header={<TitleBar title="Statement" subtitle={ledger.vendor.name} />}
       footer={
         canShow && (
-          <StatementActions statement={statement} writePdf={writePdf} />
+          <>
+            {!isCramped && sentence}
+            <PdfButtons writePdf={writePdf} />
+          </>
         )
       }
     >
       <StatementList statement={canShow ? statement : null}>
         <PeriodControl period={period} onChange={setPeriod} />
+        {canShow && isCramped && sentence}
         {isTooLong(statement) && (
           <BlankList
             icon="calendar-range"

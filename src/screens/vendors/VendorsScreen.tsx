@@ -1,9 +1,7 @@
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
-import { useScaledBasis } from '../../components/layout/useScaledBasis';
-import { WrapRow } from '../../components/layout/WrapRow';
 import { SearchBox } from '../../components/lists/SearchBox';
 import type { VendorOrder } from '../../domain/vendorList';
 import { space } from '../../theme/sizes';
@@ -17,7 +15,6 @@ export function VendorsScreen(): ReactNode {
   const [order, setOrder] = useState<VendorOrder>('recent');
   // The list follows the box, so typing never waits for it.
   const listedQuery = useDeferredValue(query);
-  const wide = useScaledBasis(160);
   const openScreen = useOpenScreen();
 
   const addVendor = useCallback(() => {
@@ -28,15 +25,15 @@ export function VendorsScreen(): ReactNode {
 
   return (
     <Screen header={<PayablesHeader />}>
-      <WrapRow of="blocks" style={styles.tools}>
+      <View style={styles.tools}>
         <SearchBox
           label="Search vendors"
           query={query}
           onChange={setQuery}
-          style={wide}
+          style={styles.search}
         />
         <SortToggle order={order} onChange={setOrder} />
-      </WrapRow>
+      </View>
       <VendorList
         order={order}
         query={listedQuery}
@@ -49,7 +46,10 @@ export function VendorsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  search: { flex: 1 },
   tools: {
+    flexDirection: 'row',
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.lg,
     paddingBottom: space.xs,

@@ -13,7 +13,7 @@ import type { Ledger } from '../../../domain/records';
 import { describeBalance } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
-import { textStyles } from '../../../theme/textStyles';
+import { maxScaleOf, textStyles } from '../../../theme/textStyles';
 import { balanceTone } from '../../../theme/tones';
 
 interface AmountFieldProps {
@@ -63,6 +63,7 @@ export function AmountField({
       label="Amount"
       autoFocus={autoFocus}
       keyboardType="decimal-pad"
+      maxFontSizeMultiplier={maxScaleOf('figure')}
       placeholder={money.plain(0)}
       style={[styles.amount, roomForDigits]}
       hint={

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../../components/layout/useIsCramped';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
@@ -26,6 +27,8 @@ export function BalanceCard({
   const money = useMoney();
   const { balanceMinor } = selectStanding(ledger);
   const tone = balanceTone(balanceMinor);
+  // The menu leads to the statement too.
+  const hasShortcut = !useIsCramped();
 
   return (
     <WrapRow of="ends" style={[styles.card, { backgroundColor: palette.card }]}>
@@ -43,11 +46,13 @@ export function BalanceCard({
           </AmountText>
         )}
       </View>
-      <Pill
-        label="Statement"
-        icon="file-document-outline"
-        onPress={onStatement}
-      />
+      {hasShortcut && (
+        <Pill
+          label="Statement"
+          icon="file-document-outline"
+          onPress={onStatement}
+        />
+      )}
     </WrapRow>
   );
 }

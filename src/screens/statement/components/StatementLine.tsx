@@ -36,7 +36,7 @@ export function StatementLine({
   amountTone = tone,
 }: StatementLineProps): ReactNode {
   const { palette } = useAppTheme();
-  const roomForWords = useScaledBasis(120);
+  const roomForWords = useScaledBasis(88);
   return (
     <WrapRow
       accessible
@@ -88,6 +88,7 @@ export function StatementEntry({
 
 const styles = StyleSheet.create({
   line: {
+    alignItems: 'flex-start',
     columnGap: space.sm,
     paddingVertical: space.sm,
     borderBottomWidth: 1,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '../../../components/layout/useIsCramped';
 import { TappableCard } from '../../../components/lists/TappableCard';
 import { AppText } from '../../../components/ui/AppText';
 import { Glyph } from '../../../components/ui/Glyph';
@@ -12,6 +13,7 @@ interface SortToggleProps {
 }
 
 export function SortToggle({ order, onChange }: SortToggleProps): ReactNode {
+  const isCramped = useIsCramped();
   const isByName = order === 'name';
   return (
     <TappableCard
@@ -26,7 +28,9 @@ export function SortToggle({ order, onChange }: SortToggleProps): ReactNode {
             : 'sort-clock-descending-outline'
         }
       />
-      <AppText variant="label">{isByName ? 'Name' : 'Recent'}</AppText>
+      {!isCramped && (
+        <AppText variant="label">{isByName ? 'Name' : 'Recent'}</AppText>
+      )}
     </TappableCard>
   );
 }

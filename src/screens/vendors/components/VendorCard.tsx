@@ -1,21 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from 'react-native-paper';
 import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
+import { useIsCramped } from '../../../components/layout/useIsCramped';
 import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { TappableCard } from '../../../components/lists/TappableCard';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
 import { formatDay } from '../../../domain/days';
-import { initialsOf } from '../../../domain/text';
 import type { VendorStanding } from '../../../domain/vendorList';
 import { balanceLabel, describeBalance } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
-import { textStyles } from '../../../theme/textStyles';
 import { balanceTone } from '../../../theme/tones';
-import { useAppTheme } from '../../../theme/useAppTheme';
+import { Initials } from './Initials';
 
 export const VendorCard = memo(function VendorCardBody({
   standing,
@@ -23,7 +21,7 @@ export const VendorCard = memo(function VendorCardBody({
   standing: VendorStanding;
 }): ReactNode {
   const { vendor, balanceMinor } = standing;
-  const { palette } = useAppTheme();
+  const isCramped = useIsCramped();
   const money = useMoney();
   const openScreen = useOpenScreen();
   const roomForName = useScaledBasis(96);
@@ -40,14 +38,7 @@ export const VendorCard = memo(function VendorCardBody({
         onPress={() => openScreen('Ledger', { vendorId: vendor.id })}
         contentStyle={styles.content}
       >
-        <Avatar.Text
-          label={initialsOf(vendor.name)}
-          size={44}
-          color={palette.secondText}
-          maxFontSizeMultiplier={1}
-          labelStyle={styles.initials}
-          style={{ backgroundColor: palette.muted }}
-        />
+        {!isCramped && <Initials name={vendor.name} />}
         <WrapRow of="ends" style={styles.words}>
           <View style={[styles.lines, roomForName]}>
             <AppText variant="subtitle">{vendor.name}</AppText>
@@ -77,7 +68,6 @@ export const VendorCard = memo(function VendorCardBody({
 const styles = StyleSheet.create({
   row: { paddingBottom: space.md },
   content: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  initials: { ...textStyles.strong, lineHeight: 44 },
   words: { flex: 1 },
   lines: { gap: 2 },
   balance: { maxWidth: '100%', marginStart: 'auto', alignItems: 'flex-end' },

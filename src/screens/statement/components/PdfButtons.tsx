@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useScaledBasis } from '../../../components/layout/useScaledBasis';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { usePdfSheet } from '../../../components/pdf/usePdfSheet';
+import { ActionButton } from '../../../components/ui/ActionButton';
+import type { PrintJob } from '../../../documents/printJob';
+
+export function PdfButtons({
+  writePdf,
+}: {
+  writePdf: () => PrintJob;
+}): ReactNode {
+  const pdf = usePdfSheet();
+  const half = useScaledBasis(132);
+  return (
+    <WrapRow of="blocks">
+      <ActionButton
+        label="Save PDF"
+        icon="download"
+        outlined
+        busy={pdf.busyWith === 'save'}
+        onPress={() => pdf.open('save', writePdf)}
+        style={half}
+      />
+      <ActionButton
+        label="Share PDF"
+        icon="share-variant"
+        busy={pdf.busyWith === 'share'}
+        onPress={() => pdf.open('share', writePdf)}
+        style={half}
+      />
+    </WrapRow>
+  );
+}
