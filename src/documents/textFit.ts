@@ -4,6 +4,7 @@ import { toLatinDigits } from '../domain/text';
 // cautious guesses: a page may end early, but it must not overflow.
 
 const NARROW = ' .,:;٫٬';
+const VOWEL_SIGN = /\p{M}/u;
 const WIDE_LATIN = 'mwMW@%';
 // Tamil, Malayalam, Chinese and emoji all come after this code point.
 const FIRST_WIDE_SCRIPT = '\u0B80';
@@ -15,7 +16,10 @@ function characterWidth(character: string): number {
   if (character >= FIRST_WIDE_SCRIPT) {
     return 1.3;
   }
-  if (character > '~' || WIDE_LATIN.includes(character)) {
+  if (character > '~') {
+    return VOWEL_SIGN.test(character) ? 0.35 : 1;
+  }
+  if (WIDE_LATIN.includes(character)) {
     return 1;
   }
   const isSmall =

@@ -6,7 +6,7 @@ import { tidy } from './text';
 import { readAmount, type AmountProblem } from './typedAmount';
 
 /** What one field would store. With an error, the value is not to be used. */
-export interface FieldCheck<Value> {
+interface FieldCheck<Value> {
   value: Value;
   error?: string;
 }
@@ -41,6 +41,8 @@ function amountError(problem: AmountProblem, money: MoneyFormat): string {
       return 'Enter an amount';
     case 'negative':
       return `Enter at least ${money.plain(1)}`;
+    case 'dotAfterSign':
+      return 'Leave out the dot after the currency sign, or put a 0 before it';
     case 'tooManyDecimals':
       return 'Use at most 2 decimals';
     case 'notAnAmount':

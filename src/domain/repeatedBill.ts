@@ -4,7 +4,7 @@ import type { Entry } from './records';
 import { fold } from './text';
 
 /** A vendor's purchases that have a reference, by that reference folded. */
-export type Bills = Map<string, Entry[]>;
+type Bills = Map<string, Entry[]>;
 
 export function billsOf(entries: Entry[]): Bills {
   const bills = entries.filter(

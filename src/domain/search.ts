@@ -5,7 +5,7 @@ import { markLinesHolding, toColumn, type TextColumn } from './textColumn';
 import { bareNumber, digitsOf } from './typedAmount';
 
 /** Entries with their texts prepared once, a line each, so that a keystroke only compares. */
-export interface SearchIndex {
+interface SearchIndex {
   entries: Entry[];
   words: TextColumn;
   amounts: TextColumn;

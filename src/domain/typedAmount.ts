@@ -2,7 +2,7 @@ import type { MoneyFormat } from './money';
 import { tidy, toLatinDigits } from './text';
 
 export type AmountProblem =
-  'empty' | 'negative' | 'tooManyDecimals' | 'notAnAmount';
+  'empty' | 'negative' | 'dotAfterSign' | 'tooManyDecimals' | 'notAnAmount';
 
 type AmountReading = { minor: number } | { problem: AmountProblem };
 
@@ -71,6 +71,10 @@ export function readAmount(typed: string, money: MoneyFormat): AmountReading {
   const bare = bareNumber(typed, money);
   if (MINUS.test(bare)) {
     return { problem: 'negative' };
+  }
+  // "₹.75" is 0.75 to some people, and 75 to those who write "Rs.75".
+  if (bare.startsWith('.') && !tidy(typed).startsWith('.')) {
+    return { problem: 'dotAfterSign' };
   }
   const digits = digitsOf(bare, money);
   if (!digits || !/\d/.test(bare)) {

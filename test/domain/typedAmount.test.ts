@@ -44,6 +44,10 @@ test.each([
   ['Enter an amount', ['', '  ', '.', ',']],
   ['Enter at least 0.01', ['0', '0.00', '-5', '−5', '₹-5', '5-']],
   ['Enter at most 99,99,99,999.99', ['1,000,000,000', '9'.repeat(400)]],
+  [
+    'Leave out the dot after the currency sign, or put a 0 before it',
+    ['₹.75/-', 'INR.50', '₹. 500', 'Rs .5'],
+  ],
   ['Use at most 2 decimals', ['1.234', '0.001', '1,200.505', '١٫٢٣٤']],
   [
     NOT_AN_AMOUNT,
