@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { OverlayHost } from '../components/modals/OverlayHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import type { Services } from '../services/services';
 import { CrashBoundary } from './CrashBoundary';
@@ -13,7 +14,9 @@ export function App({ services }: { services: Services }): ReactNode {
       <StatusBar barStyle="light-content" />
       <Launcher>
         <CrashBoundary>
-          <Routes />
+          <OverlayHost>
+            <Routes />
+          </OverlayHost>
         </CrashBoundary>
       </Launcher>
       <ToastHost />

@@ -4,15 +4,8 @@ import { Platform } from 'react-native';
 
 const FOLDER = Symbol('folder');
 
+/** `resetDevice` gives it the rest of its fields. */
 export const device = {
-  disk: new Map(),
-  undeletable: new Set(),
-  outOfBackup: [],
-  sheets: [],
-  isFull: false,
-  /** What the user does with the next share sheet: 'pick', 'cancel' or 'fail'. */
-  sheetOutcome: 'pick',
-  renderMs: 0,
   files: () =>
     [...device.disk]
       .filter(([, content]) => content !== FOLDER)
@@ -28,6 +21,7 @@ export function resetDevice() {
     outOfBackup: [],
     sheets: [],
     isFull: false,
+    /** How the next share sheet ends: 'pick', 'cancel' or 'fail'. */
     sheetOutcome: 'pick',
     renderMs: 0,
   });

@@ -9,6 +9,7 @@ import {
   openLedger,
   pickDay,
   tap,
+  wait,
 } from '../support/user';
 
 describe('the amount', () => {
@@ -137,6 +138,36 @@ describe('"Save and add another"', () => {
       'Payment of ₹60.00 on 20 Dec 2026, Advance paid ₹100.00',
       'Payment of ₹40.00 on 20 Dec 2026, Cash · R1, Advance paid ₹40.00',
     ]);
+  });
+
+  test('keeps what is typed for the next bill during a slow write', async () => {
+    const { storage } = await openLedger();
+    const finishWrite = storage.nextWrite.hold();
+    await addEntry('+ Purchase', '40', 'Save and add another');
+
+    await fill('Amount', '12');
+    finishWrite();
+    await wait();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
+  });
+
+  test('puts the input back, still guarded, when the write fails', async () => {
+    const { storage } = await openLedger();
+    storage.nextWrite.fail();
+
+    await addEntry('+ Purchase', '40', 'Save and add another');
+    await tap('Back', 'Cancel');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+  });
+
+  test('does not fault the next amount while it is half typed', async () => {
+    await saveOneAndStay();
+
+    await fill('Amount', '0.');
+
+    expect(screen.queryByText(/^Enter at least/)).toBeNull();
   });
 
   test('lets the cleared form be left without a question', async () => {

@@ -55,6 +55,17 @@ describe('saving', () => {
     ]);
   });
 
+  test('Back during a save offers no Discard that could not be kept', async () => {
+    const { storage } = await openLedger();
+    storage.nextWrite.hold();
+    await addEntry('+ Purchase', '10');
+
+    await tap('Back');
+
+    expect(screen.queryByText('Discard')).toBeNull();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('10');
+  });
+
   test('the form stays open until the entry is stored', async () => {
     const { storage } = await openLedger();
     const finishWrite = storage.nextWrite.hold();
@@ -97,6 +108,15 @@ describe('editing', () => {
     expect(
       screen.getByText('Delete the ₹300.00 payment of 1 Mar 2026?'),
     ).toBeVisible();
+  });
+
+  test('a delete under way cannot be dismissed', async () => {
+    const { storage } = await openLedger(springLedger());
+    storage.nextWrite.hold();
+
+    await tap(/^Payment of ₹300.00/, 'Delete', 'Delete', 'Close');
+
+    expect(screen.getByText(/^Delete the/)).toBeVisible();
   });
 
   test('a failed delete says so and keeps the entry', async () => {

@@ -31,6 +31,15 @@ test('setup needs a business name', async () => {
   );
 });
 
+test('setup takes the chosen currency', async () => {
+  await launch();
+
+  await pickChoice('Currency', 'EUR');
+  await setUpBusiness('Sharma Traders');
+
+  expect(spoken(/^Total payable/)).toEqual(['Total payable €0.00']);
+});
+
 test('the wheel changes nothing when its sheet is closed without Done', async () => {
   await launch();
   await turnWheel('Currency', 'USD');

@@ -120,6 +120,17 @@ describe('the PDF', () => {
     expect(control('Share PDF')).not.toBeBusy();
   });
 
+  test('is not offered once its screen has been left', async () => {
+    const { pdfRenderer, sharer } = await openStatement();
+    const finishRender = pdfRenderer.nextRender.hold();
+    await tap('Share PDF', 'Back');
+
+    finishRender();
+    await wait();
+
+    expect(sharer.sheets).toEqual([]);
+  });
+
   test('is made once by two taps', async () => {
     const { pdfRenderer } = await openStatement();
 

@@ -96,9 +96,24 @@ const recordsOf = ({ ledgers }) =>
 const figuresById = records =>
   Object.fromEntries(records.map(record => [record.id, figureOf(record)]));
 
+/** Gives the changes that reported success. Only two kinds of failure are in order. */
+async function runAtOnce(dispatch, changes) {
+  const results = await Promise.allSettled(
+    changes.map(({ thunk }) => dispatch(thunk)),
+  );
+  for (const { reason } of results.filter(
+    ({ status }) => status === 'rejected',
+  )) {
+    expect(['Planned failure', 'The vendor has been deleted']).toContain(
+      reason.message,
+    );
+  }
+  return changes.filter((_, index) => results[index].status === 'fulfilled');
+}
+
 async function bookAfter(series, phone = fakePhone(nearlyFullPages)) {
   const { dispatch, book } = await openStore(phone);
-  await Promise.allSettled(series.map(({ thunk }) => dispatch(thunk)));
+  await runAtOnce(dispatch, series);
   return book();
 }
 
@@ -123,12 +138,7 @@ test('what loads after each restart is exactly the changes that reported success
           if (writeFails) {
             phone.storage.nextWrite.fail();
           }
-          const results = await Promise.allSettled(
-            changes.map(({ thunk }) => store.dispatch(thunk)),
-          );
-          const succeeded = changes.filter(
-            (_, index) => results[index].status === 'fulfilled',
-          );
+          const succeeded = await runAtOnce(store.dispatch, changes);
           expected = succeeded.reduce(
             (records, { apply }) => apply(records),
             expected,

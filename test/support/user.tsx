@@ -91,10 +91,10 @@ export async function addVendor(name, openingBalance = '') {
   await tap('Save');
 }
 
-export async function addEntry(button, amount) {
+export async function addEntry(button, amount, saveButton = 'Save') {
   await tap(button);
   await fill('Amount', amount);
-  await tap('Save');
+  await tap(saveButton);
 }
 
 /** The spoken names that match, from the top of the screen down. */

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { EntryFormScreen } from '../../screens/entry/EntryFormScreen';
 import { UnreadableBookScreen } from '../../screens/launch/UnreadableBookScreen';
 import { LedgerScreen } from '../../screens/ledger/LedgerScreen';
@@ -25,37 +24,34 @@ export function Routes(): ReactNode {
   const isOpen = useStoreSelector(state => state.book.status === 'open');
   const isSetUp = useStoreSelector(state => state.book.settings !== null);
 
-  // Sheets and dialogs get a host here, which puts them under the toasts.
   return (
-    <Portal.Host>
-      <NavigationContainer theme={navigationThemeOf(theme)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {!isOpen && (
-            <>
-              <Stack.Screen
-                name="UnreadableBook"
-                component={UnreadableBookScreen}
-              />
-              <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
-            </>
-          )}
-          {isOpen && !isSetUp && (
-            <Stack.Screen name="Setup" component={SetupScreen} />
-          )}
-          {isOpen && isSetUp && (
-            <>
-              <Stack.Screen name="Vendors" component={VendorsScreen} />
-              <Stack.Screen name="VendorForm" component={VendorFormScreen} />
-              <Stack.Screen name="Ledger" component={LedgerScreen} />
-              <Stack.Screen name="EntryForm" component={EntryFormScreen} />
-              <Stack.Screen name="Statement" component={StatementScreen} />
-              <Stack.Screen name="Search" component={SearchScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
-            </>
-          )}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </Portal.Host>
+    <NavigationContainer theme={navigationThemeOf(theme)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!isOpen && (
+          <>
+            <Stack.Screen
+              name="UnreadableBook"
+              component={UnreadableBookScreen}
+            />
+            <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
+          </>
+        )}
+        {isOpen && !isSetUp && (
+          <Stack.Screen name="Setup" component={SetupScreen} />
+        )}
+        {isOpen && isSetUp && (
+          <>
+            <Stack.Screen name="Vendors" component={VendorsScreen} />
+            <Stack.Screen name="VendorForm" component={VendorFormScreen} />
+            <Stack.Screen name="Ledger" component={LedgerScreen} />
+            <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

@@ -28,8 +28,11 @@ export function FieldButton({
       aria-label={label}
       aria-valuetext={value}
       onPress={onPress}
-      borderless
-      style={[fieldStyles.outline, { borderColor: palette.fieldOutline }]}
+      style={[
+        fieldStyles.outline,
+        fieldStyles.clipped,
+        { borderColor: palette.fieldOutline },
+      ]}
     >
       <View style={styles.content}>
         <AppText style={styles.value}>{value}</AppText>

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../modals/ConfirmDialog';
 
 interface LeaveGuardProps {
   hasChanges: boolean;
+  isSaving: boolean;
   /** Turns true once the form's work is stored, which closes its screen. */
   isFinished?: boolean;
 }
@@ -15,14 +16,18 @@ interface LeaveGuardProps {
 /** Asks before a changed form is left: by Back, Android's back or the iOS swipe. */
 export function LeaveGuard({
   hasChanges,
+  isSaving,
   isFinished,
 }: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges && !isFinished, ({ data }) =>
-    setHeldAction(data.action),
-  );
+  // A save under way cannot be discarded, so the form stays until it ends.
+  usePreventRemove((hasChanges || isSaving) && !isFinished, ({ data }) => {
+    if (!isSaving) {
+      setHeldAction(data.action);
+    }
+  });
 
   useEffect(() => {
     if (isFinished) {

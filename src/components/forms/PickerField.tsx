@@ -36,7 +36,7 @@ function InlinePicker<Value extends string>({
     <View
       style={[
         fieldStyles.outline,
-        styles.clipped,
+        fieldStyles.clipped,
         { borderColor: palette.fieldOutline },
       ]}
     >
@@ -117,7 +117,6 @@ export function PickerField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  clipped: { overflow: 'hidden' },
   picker: {
     ...textStyles.body,
     flex: 1,

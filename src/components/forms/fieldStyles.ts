@@ -11,6 +11,8 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  /** Keeps a ripple or a fill inside the round corners. */
+  clipped: { overflow: 'hidden' },
   input: {
     ...textStyles.body,
     flex: 1,

@@ -51,9 +51,17 @@ export function useRecordForm<Values extends FieldValues, Draft>(
 
   function submit(save: (draft: Draft) => Promise<void>): void {
     // A closing screen can still be tapped, which must not bring back a deleted record.
-    if (!isFinished) {
-      task.run(form.handleSubmit(values => save(check(values).draft)));
+    if (isFinished) {
+      return;
     }
+    const { draft, errors } = check(form.getValues());
+    task.run(async () => {
+      // This shows any errors. Saving comes after it, as it would undo a reset.
+      await form.handleSubmit(() => undefined)();
+      if (Object.values(errors).every(error => error === undefined)) {
+        await save(draft);
+      }
+    });
   }
 
   return {

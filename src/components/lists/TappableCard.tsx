@@ -30,7 +30,6 @@ export function TappableCard({
       aria-label={label}
       aria-selected={isMarked}
       onPress={onPress}
-      borderless
       style={[styles.card, colors]}
     >
       <View style={[styles.content, contentStyle]}>{children}</View>
@@ -45,6 +44,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card,
     borderWidth: 1,
+    overflow: 'hidden',
   },
   content: {
     gap: space.sm,

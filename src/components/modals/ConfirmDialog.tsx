@@ -39,7 +39,11 @@ export function ConfirmDialog({
     </>
   );
   return (
-    <Overlay kind="dialog" onDismiss={onCancel} buttons={buttons}>
+    <Overlay
+      kind="dialog"
+      onDismiss={busy ? undefined : onCancel}
+      buttons={buttons}
+    >
       <Notice accent={accent} {...notice} />
     </Overlay>
   );

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -11,10 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { WrapRow } from '../layout/WrapRow';
+import { CountOverlayContext } from './OverlayHost';
 
 interface OverlayProps {
   kind: 'sheet' | 'dialog';
-  onDismiss: () => void;
+  /** Without this, neither the backdrop nor Android's back closes it. */
+  onDismiss?: () => void;
   buttons?: ReactNode;
   children: ReactNode;
 }
@@ -33,6 +35,12 @@ export function Overlay({
   const { palette } = useAppTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const countOverlay = use(CountOverlayContext);
+
+  useEffect(() => {
+    countOverlay?.(1);
+    return () => countOverlay?.(-1);
+  }, [countOverlay]);
 
   // Paper's Modal does not make way for the keyboard.
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useServices } from '../../app/providers/servicesContext';
 import type { PrintJob } from '../../documents/printJob';
@@ -22,6 +23,7 @@ function nextFrame(): Promise<void> {
 /** Makes a PDF and opens the system's share sheet on it. */
 export function usePdfSheet(): PdfSheet {
   const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
   const { sharer } = useServices();
   const task = useTask('Could not make the PDF, try again');
   const [lastPurpose, setLastPurpose] = useState<SheetPurpose>('share');
@@ -32,7 +34,8 @@ export function usePdfSheet(): PdfSheet {
       // Writing a long document holds up the screen, so the progress is drawn first.
       await nextFrame();
       const path = await dispatch(makePdf(write(), purpose));
-      if (path !== null) {
+      // Someone who has left the screen no longer wants to send this file.
+      if (path !== null && navigation.isFocused()) {
         // Not awaited: the sheet may never answer, and the button would stay busy.
         sharer
           .openSheet(path, purpose)

@@ -47,7 +47,6 @@ export function ActionButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      borderless
       style={[styles.button, { backgroundColor, borderColor }, style]}
     >
       <View style={styles.content}>
@@ -71,6 +70,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
+    // Paper's `borderless` would clip the ripple too, but drops the fill on Android 7 and 8.
+    overflow: 'hidden',
   },
   content: {
     flexDirection: 'row',

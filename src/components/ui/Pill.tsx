@@ -30,7 +30,6 @@ export function Pill({
       aria-label={label}
       {...accessibility}
       onPress={onPress}
-      borderless
       style={styles.target}
     >
       <View style={[styles.pill, { backgroundColor }]}>
@@ -51,6 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: space.xs,
     borderRadius: radius.tile,
+    overflow: 'hidden',
   },
   pill: {
     minHeight: 32,

@@ -72,7 +72,11 @@ function EntryForm(target: EntryTarget): ReactNode {
         </Panel>
         {isCramped && secondButton}
       </ScrollBody>
-      <LeaveGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
+      <LeaveGuard
+        hasChanges={form.formState.isDirty}
+        isSaving={isSaving}
+        isFinished={isFinished}
+      />
     </Screen>
   );
 }

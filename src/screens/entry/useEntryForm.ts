@@ -93,13 +93,20 @@ export function useEntryForm({
     finish();
   }
 
+  /** Clears first, so that no digit of the next bill is lost to a slow write. */
   async function storeAndClear(draft: EntryDraft): Promise<void> {
-    await dispatch(saveEntry(draft));
-    showSuccess(`Saved the ${nameEntry(draft, money)}`);
+    const typed = form.getValues();
     form.reset(blankValues(vendorId, draft.type, draft.date), {
       keepFieldsRef: true,
     });
     form.setFocus('amount');
+    try {
+      await dispatch(saveEntry(draft));
+    } catch (error) {
+      form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
+      throw error;
+    }
+    showSuccess(`Saved the ${nameEntry(draft, money)}`);
   }
 
   async function remove(): Promise<void> {

@@ -101,7 +101,11 @@ export function VendorFormScreen({
           />
         </Panel>
       </ScrollBody>
-      <LeaveGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />
+      <LeaveGuard
+        hasChanges={form.formState.isDirty}
+        isSaving={isSaving}
+        isFinished={isFinished}
+      />
     </Screen>
   );
 }

@@ -14,6 +14,9 @@ import { indexEntries, searchEntries } from '../../domain/search';
 import { buildStatement, type Statement } from '../../domain/statement';
 import { tidy } from '../../domain/text';
 
+// The selectors here take ledgers, since they combine them with a screen's own
+// filter or query.
+
 // Each of these is worked out when first needed, and lives as long as its input.
 const rows = weakMapMemoize(rowsOf);
 const bills = weakMapMemoize(billsOf);

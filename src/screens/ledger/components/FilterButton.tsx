@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TappableCard } from '../../../components/lists/TappableCard';
-import { AppText } from '../../../components/ui/AppText';
-import { Glyph } from '../../../components/ui/Glyph';
+import { ToolButton } from '../../../components/lists/ToolButton';
 import { countFilters, type LedgerFilter } from '../../../domain/ledgerFilter';
-import { space } from '../../../theme/sizes';
 import { FilterSheet } from './FilterSheet';
 
 export interface FilterProps {
@@ -23,23 +19,13 @@ export function FilterButton({ filter, onChange }: FilterProps): ReactNode {
 
   return (
     <>
-      <TappableCard
+      <ToolButton
         label="Filter"
-        isMarked={count > 0}
+        icon="tune-variant"
+        caption={count > 0 ? String(count) : undefined}
+        isOn={count > 0}
         onPress={() => setOpen(true)}
-        contentStyle={styles.content}
-      >
-        <Glyph
-          name="tune-variant"
-          tone={count > 0 ? 'green' : 'text'}
-          size={24}
-        />
-        {count > 0 && (
-          <AppText variant="label" tone="green">
-            {count}
-          </AppText>
-        )}
-      </TappableCard>
+      />
       {isOpen && (
         <FilterSheet
           filter={filter}
@@ -50,12 +36,3 @@ export function FilterButton({ filter, onChange }: FilterProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-  },
-});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsKeyboardOpen } from '../../../components/layout/useIsKeyboardOpen';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { SearchBox } from '../../../components/lists/SearchBox';
@@ -27,10 +27,11 @@ export function ListTools({
   onFilterChange,
 }: ListToolsProps): ReactNode {
   // On a small phone, the totals would push the search box under the keyboard.
-  const isSearching = useIsKeyboardOpen();
+  const isSmallPhone = useWindowDimensions().height < 700;
+  const hidesTotals = useIsKeyboardOpen() && isSmallPhone;
   return (
     <View style={styles.tools}>
-      {!isSearching && (
+      {!hidesTotals && (
         <WrapRow of="blocks">
           <TotalTile
             label="Purchases"

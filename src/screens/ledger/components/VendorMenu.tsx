@@ -39,7 +39,6 @@ function MenuAction({
       role="button"
       aria-label={label}
       onPress={onPress}
-      borderless
       style={styles.action}
     >
       <View style={styles.content}>
@@ -121,6 +120,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: space.xs,
     borderRadius: radius.card,
+    overflow: 'hidden',
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   label: { flex: 1 },

@@ -63,7 +63,7 @@ export function BusinessCard(): ReactNode {
           onCancel={() => setAsking(false)}
         />
       )}
-      <LeaveGuard hasChanges={form.formState.isDirty} />
+      <LeaveGuard hasChanges={form.formState.isDirty} isSaving={isSaving} />
     </TitledCard>
   );
 }

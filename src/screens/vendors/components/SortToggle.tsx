@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsCramped } from '../../../components/layout/useIsCramped';
-import { TappableCard } from '../../../components/lists/TappableCard';
-import { AppText } from '../../../components/ui/AppText';
-import { Glyph } from '../../../components/ui/Glyph';
+import { ToolButton } from '../../../components/lists/ToolButton';
 import type { VendorOrder } from '../../../domain/vendorList';
-import { space } from '../../../theme/sizes';
 
 interface SortToggleProps {
   order: VendorOrder;
@@ -15,31 +11,13 @@ interface SortToggleProps {
 export function SortToggle({ order, onChange }: SortToggleProps): ReactNode {
   const isCramped = useIsCramped();
   const isByName = order === 'name';
+  const caption = isByName ? 'Name' : 'Recent';
   return (
-    <TappableCard
+    <ToolButton
       label={isByName ? 'Sorted by name' : 'Sorted by recent activity'}
+      icon={isByName ? 'sort-alphabetical-ascending' : 'sort'}
+      caption={isCramped ? undefined : caption}
       onPress={() => onChange(isByName ? 'recent' : 'name')}
-      contentStyle={styles.content}
-    >
-      <Glyph
-        name={
-          isByName
-            ? 'sort-alphabetical-ascending'
-            : 'sort-clock-descending-outline'
-        }
-      />
-      {!isCramped && (
-        <AppText variant="label">{isByName ? 'Name' : 'Recent'}</AppText>
-      )}
-    </TappableCard>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-  },
-});

@@ -36,7 +36,7 @@ export const VendorList = memo(function VendorListBody({
 }: VendorListProps): ReactNode {
   const all = useStoreSelector(state => selectSortedVendors(state, order));
   const listed = useMemo(() => searchVendors(all, query), [all, query]);
-  const list = useBackToTop<VendorStanding>(`${order} ${query}`);
+  const list = useBackToTop<VendorStanding>(`${all.length} ${order} ${query}`);
 
   const blank =
     all.length > 0 ? (
