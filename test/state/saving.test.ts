@@ -54,6 +54,29 @@ test('a vendor and its entries go in one write', async () => {
   ]);
 });
 
+test("a busy vendor's entries stay together, so deleting it writes few keys", async () => {
+  const small = Array.from({ length: 50 }, (_, index) => ({
+    vendor: aVendor({ id: `small-${index}` }),
+  }));
+  const phone = fakePhone(
+    storedBook([{ entries: manyPurchases(250) }, ...small]),
+  );
+  const { dispatch } = await openStore(phone);
+  for (let day = 0; day < 30; day++) {
+    for (const vendorId of ['metro', ...small.map(({ vendor }) => vendor.id)]) {
+      await dispatch(saveEntry(aPurchase(100, '2027-01-01', { vendorId })));
+    }
+  }
+
+  await dispatch(deleteVendor('metro'));
+
+  expect(phone.storage.writtenKeys.at(-1)).toEqual([
+    'vendors',
+    'entries',
+    'entries.1',
+  ]);
+});
+
 test('an emptied page stays and is used again', async () => {
   const phone = fakePhone(storedBook([gupta, { entries: manyPurchases(10) }]));
   const { dispatch } = await openStore(phone);

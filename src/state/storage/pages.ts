@@ -29,16 +29,17 @@ function withSwapped<Item>(
   return pages.map(page => (page === holder ? changed : page));
 }
 
-/** Puts a record in place of its `old` self, or else on the first page with room. */
+/** Puts a record in place of its `old` self, or else on the first page with room that suits it. */
 export function withSaved<Item>(
   pages: Pages<Item>,
   item: Item,
   old: Item | undefined,
+  suits: (page: Item[]) => boolean = () => true,
 ): Pages<Item> {
   if (old) {
     return withSwapped(pages, old, [item]);
   }
-  const roomy = pages.find(page => page.length < PAGE_SIZE);
+  const roomy = pages.find(page => page.length < PAGE_SIZE && suits(page));
   return roomy
     ? pages.map(page => (page === roomy ? [...page, item] : page))
     : [...pages, [item]];

@@ -17,6 +17,7 @@ import { book } from '../slices/book';
 import { spotlight } from '../slices/spotlight';
 import { SCHEMA_VERSION } from '../storage/format';
 import { withoutEvery, withoutOne, withSaved } from '../storage/pages';
+import { pagesSuiting } from '../storage/placement';
 import type { RootState, Thunk } from '../store';
 
 // Each change is stored first and shown after. If the write fails, the thunk
@@ -83,9 +84,13 @@ export function saveEntry(draft: EntryDraft): Thunk {
     const old = findEntry(before, draft.id);
     const entry = entryFromDraft(draft, before, now);
     const ledger = withEntry(before, entry, now);
+    const suits = pagesSuiting(
+      entry.vendorId,
+      id => requireLedger(getState(), id).entries.length,
+    );
     await bookStorage.write(({ vendors, entries }) => ({
       vendors: withSaved(vendors, ledger.vendor, before.vendor),
-      entries: withSaved(entries, entry, old),
+      entries: withSaved(entries, entry, old, suits),
     }));
     dispatch(book.actions.ledgerSaved(ledger));
     dispatch(spotlight.actions.aimed(entry.id));
