@@ -1,6 +1,6 @@
 import { formatDay } from '../domain/days';
 import type { Day } from '../domain/records';
-import type { Block } from './headings';
+import type { Block } from './blocks';
 import { markup } from './markup';
 import { PAGE_HEIGHT } from './paper';
 import { FOOTER_HEIGHT, ROW_PADDING, stylesheet, TEXT } from './stylesheet';

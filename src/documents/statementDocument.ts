@@ -11,18 +11,15 @@ import {
 import { tidy } from '../domain/text';
 import { markAdvance, TYPE_LABELS } from '../domain/wording';
 import {
+  closingLine,
   facts,
   masthead,
   runningHead,
-  textHeight,
   tiles,
   type Block,
-} from './headings';
-import { markup } from './markup';
+} from './blocks';
 import { pagedDocument } from './pagedDocument';
-import { PAGE_WIDTH } from './paper';
 import { safeForFileName, type PrintJob } from './printJob';
-import { GAP, LARGE } from './stylesheet';
 import type { Column, Row } from './table';
 
 const TITLE = 'Statement of account';
@@ -111,14 +108,6 @@ function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
   ];
 }
 
-function whoOwesWhom(statement: Statement, money: MoneyFormat): Block {
-  const { before, amount, after } = closingSentence(statement, money);
-  return {
-    content: markup`<p class="closing">${before}<b>${amount}</b>${after}</p>`,
-    height: GAP + textHeight(before + amount + after, LARGE, PAGE_WIDTH),
-  };
-}
-
 function fileNameOf({ vendorName, period, asOf }: Statement): string {
   const name = safeForFileName(vendorName) || 'Vendor';
   const dates = period ? `${period.from} to ${period.to}` : `to ${asOf}`;
@@ -142,7 +131,7 @@ export function statementDocument(
       columns: COLUMNS,
       rows: tableRows(statement, money),
       carryOver: broughtForward,
-      ending: [whoOwesWhom(statement, money)],
+      ending: [closingLine(closingSentence(statement, money))],
     }),
   };
 }

@@ -4,7 +4,7 @@ import type { Day } from '../domain/records';
 import type { Summary, SummaryLine } from '../domain/summary';
 import { tidy } from '../domain/text';
 import { countOfVendors, markAdvance } from '../domain/wording';
-import { facts, masthead, runningHead, tiles } from './headings';
+import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
 import { pagedDocument } from './pagedDocument';
 import { safeForFileName, type PrintJob } from './printJob';
 import type { Column, Row } from './table';
@@ -36,7 +36,6 @@ function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
 
 function tableRows(summary: Summary, money: MoneyFormat): Row[] {
   const payable = money.plain(summary.payableMinor);
-  const advances = money.plain(summary.advancesMinor);
   const vendors: Row[] =
     summary.lines.length > 0
       ? summary.lines.map(line => vendorRow(line, money))
@@ -45,7 +44,6 @@ function tableRows(summary: Summary, money: MoneyFormat): Row[] {
   return [
     ...vendors,
     { kind: 'total', cells: ['Total payable', '', '', '', '', payable] },
-    { kind: 'plain', cells: ['Advances paid', '', '', '', '', advances] },
   ];
 }
 
@@ -55,6 +53,7 @@ export function summaryDocument(
   today: Day,
 ): PrintJob {
   const { businessName, lines, payableMinor, advancesMinor } = summary;
+  const advances = money.withSymbol(advancesMinor);
   return {
     fileName: `Balances - ${safeForFileName(businessName)} - ${today}.pdf`,
     html: pagedDocument({
@@ -76,13 +75,15 @@ export function summaryDocument(
         ),
         tiles([
           { label: 'Total payable', value: money.withSymbol(payableMinor) },
-          { label: 'Advances paid', value: money.withSymbol(advancesMinor) },
+          { label: 'Advances paid', value: advances },
         ]),
       ],
       laterHeading: [runningHead(businessName, TITLE)],
       columns: COLUMNS,
       rows: tableRows(summary, money),
-      ending: [],
+      ending: [
+        closingLine({ before: 'Advances paid ', amount: advances, after: '' }),
+      ],
     }),
   };
 }

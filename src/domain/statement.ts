@@ -5,6 +5,7 @@ import type { MoneyFormat } from './money';
 import { formatPeriod, isWithin, type Period } from './periods';
 import type { Day, Vendor } from './records';
 import { isolate } from './text';
+import type { AmountSentence } from './wording';
 
 /** The figures that both the preview and the PDF show. */
 export interface Statement extends Totals {
@@ -67,11 +68,11 @@ export function describeCoverage({ period, asOf }: Statement): string {
   return period ? formatPeriod(period) : `All entries to ${formatDay(asOf)}`;
 }
 
-/** Who owes whom, in three parts so that the amount can be set in bold. */
+/** Who owes whom. */
 export function closingSentence(
   statement: Statement,
   money: MoneyFormat,
-): { before: string; amount: string; after: string } {
+): AmountSentence {
   const asOf = `As of ${formatDay(statement.asOf)},`;
   const business = isolate(statement.businessName);
   const vendor = isolate(statement.vendorName);

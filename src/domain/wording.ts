@@ -3,6 +3,13 @@ import type { MoneyFormat } from './money';
 import type { Entry, EntryDraft, EntryType } from './records';
 import { isolate, tidy } from './text';
 
+/** A sentence in three parts, so that its amount can be set in bold. */
+export interface AmountSentence {
+  before: string;
+  amount: string;
+  after: string;
+}
+
 export const TYPE_LABELS: Record<EntryType, string> = {
   purchase: 'Purchase',
   payment: 'Payment',

@@ -211,9 +211,10 @@ test('a script that got into the page would not run', async ({ page }) => {
 
 for (const [count, payable] of [
   [0, '0.00'],
+  [27, '27.00'],
   [5000, '5,000.00'],
 ]) {
-  test(`the summary of ${count} vendors lists each once, in name order`, async ({
+  test(`the summary of ${count} vendors lists each in name order, then both totals together`, async ({
     browser,
   }) => {
     const ledgers = numbered('Shop', count)
@@ -233,6 +234,6 @@ for (const [count, payable] of [
     ).join(' ');
 
     expect(text.match(/Shop \d+/g) ?? []).toEqual(numbered('Shop', count));
-    expect(text).toContain(`Total payable ${payable}`);
+    expect(text).toContain(`Total payable ${payable} Advances paid ₹0.00`);
   });
 }

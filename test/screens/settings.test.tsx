@@ -97,6 +97,6 @@ test.each([
   await tap(...route);
 
   expect(pageText(files.get(sharer.sheets[0].path))).toContain(
-    'City 555 0101 0.00 0.00 20.00 20.00 adv. Metro Supplies 500.00 1,200.00 400.00 1,300.00 Total payable 1,300.00 Advances paid 20.00',
+    'City 555 0101 0.00 0.00 20.00 20.00 adv. Metro Supplies 500.00 1,200.00 400.00 1,300.00 Total payable 1,300.00 Advances paid ₹20.00',
   );
 });

@@ -1,3 +1,4 @@
+import type { AmountSentence } from '../domain/wording';
 import { markup, type Markup } from './markup';
 import { PAGE_WIDTH } from './paper';
 import {
@@ -28,7 +29,7 @@ interface Fact extends Tile {
 
 const MAIN_WIDTH = PAGE_WIDTH - ASIDE_WIDTH;
 
-export function textHeight(text: string, font: Font, width: number): number {
+function textHeight(text: string, font: Font, width: number): number {
   return countLines(text, width / font.size) * font.line;
 }
 
@@ -80,5 +81,13 @@ export function tiles(items: Tile[]): Block {
   return {
     content: markup`<div class="tiles">${boxes}</div>`,
     height: lines * (TEXT.line + LARGE.line + TILE_PADDING + GAP),
+  };
+}
+
+/** A sentence under the table, with its amount in bold. */
+export function closingLine({ before, amount, after }: AmountSentence): Block {
+  return {
+    content: markup`<p class="closing">${before}<b>${amount}</b>${after}</p>`,
+    height: GAP + textHeight(before + amount + after, LARGE, PAGE_WIDTH),
   };
 }
