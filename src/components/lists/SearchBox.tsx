@@ -13,6 +13,8 @@ interface SearchBoxProps {
   onChange: (query: string) => void;
   autoFocus?: boolean;
   style?: ViewStyle;
+  /** A button to stand beside the box. */
+  children?: ReactNode;
 }
 
 export function SearchBox({
@@ -21,41 +23,46 @@ export function SearchBox({
   onChange,
   autoFocus,
   style,
+  children,
 }: SearchBoxProps): ReactNode {
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.card, borderColor: palette.border };
   return (
-    <View style={[fieldStyles.outline, styles.box, colors, style]}>
-      <Glyph name="magnify" tone="secondText" size={22} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={palette.secondText}
-        value={query}
-        onChangeText={onChange}
-        autoFocus={autoFocus}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={[fieldStyles.input, styles.input, { color: palette.text }]}
-      />
-      {query !== '' && (
-        <IconButton
-          icon="close"
-          size={20}
-          accessibilityLabel="Clear text"
-          onPress={() => onChange('')}
-          style={styles.clear}
+    <View style={[styles.row, style]}>
+      <View style={[fieldStyles.outline, styles.box, colors]}>
+        <Glyph name="magnify" tone="secondText" size={22} />
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={palette.secondText}
+          value={query}
+          onChangeText={onChange}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[fieldStyles.input, styles.input, { color: palette.text }]}
         />
-      )}
+        {query !== '' && (
+          <IconButton
+            icon="close"
+            size={20}
+            accessibilityLabel="Clear text"
+            onPress={() => onChange('')}
+            style={styles.clear}
+          />
+        )}
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { paddingStart: space.md },
+  row: { flexDirection: 'row', gap: space.md },
+  box: { flex: 1, paddingStart: space.md },
   input: { paddingHorizontal: space.sm },
   clear: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
 import { SearchBox } from '../../components/lists/SearchBox';
@@ -25,15 +25,14 @@ export function VendorsScreen(): ReactNode {
 
   return (
     <Screen header={<PayablesHeader />}>
-      <View style={styles.tools}>
-        <SearchBox
-          label="Search vendors"
-          query={query}
-          onChange={setQuery}
-          style={styles.search}
-        />
+      <SearchBox
+        label="Search vendors"
+        query={query}
+        onChange={setQuery}
+        style={styles.search}
+      >
         <SortToggle order={order} onChange={setOrder} />
-      </View>
+      </SearchBox>
       <VendorList
         order={order}
         query={listedQuery}
@@ -46,10 +45,7 @@ export function VendorsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { flex: 1 },
-  tools: {
-    flexDirection: 'row',
-    gap: space.md,
+  search: {
     paddingHorizontal: space.lg,
     paddingTop: space.lg,
     paddingBottom: space.xs,

@@ -46,15 +46,13 @@ export function ListTools({
         </WrapRow>
       )}
       <View>
-        <View style={styles.search}>
-          <SearchBox
-            label="Search this ledger"
-            query={query}
-            onChange={onQueryChange}
-            style={styles.box}
-          />
+        <SearchBox
+          label="Search this ledger"
+          query={query}
+          onChange={onQueryChange}
+        >
           <FilterButton filter={filter} onChange={onFilterChange} />
-        </View>
+        </SearchBox>
         <FilterChips filter={filter} onChange={onFilterChange} />
       </View>
     </View>
@@ -63,6 +61,4 @@ export function ListTools({
 
 const styles = StyleSheet.create({
   tools: { gap: space.md, paddingBottom: space.md },
-  search: { flexDirection: 'row', gap: space.md },
-  box: { flex: 1 },
 });

@@ -33,7 +33,12 @@ function SideButtons({
   return (
     <View
       role="radiogroup"
-      style={[fieldStyles.outline, styles.segments, outline]}
+      style={[
+        fieldStyles.outline,
+        fieldStyles.clipped,
+        styles.segments,
+        outline,
+      ]}
     >
       {SIDES.map(({ value, label }, index) => {
         const isChosen = value === side;
@@ -103,7 +108,7 @@ export function OpeningBalanceFields({
 }
 
 const styles = StyleSheet.create({
-  segments: { alignItems: 'stretch', overflow: 'hidden' },
+  segments: { alignItems: 'stretch' },
   segment: { flex: 1, justifyContent: 'center', padding: space.sm },
   divided: { borderStartWidth: 1 },
   content: {
