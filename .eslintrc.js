@@ -117,6 +117,12 @@ module.exports = {
             selector: "Literal[value='web']",
             message: 'src/ knows of no browser.',
           },
+          {
+            selector:
+              'Identifier[name=/^(useDeferredValue|useTransition|startTransition)$/]',
+            message:
+              'FlashList changes its own state as it renders, so a render that React abandons crashes it.',
+          },
         ],
         'react-native/no-color-literals': 'error',
       },

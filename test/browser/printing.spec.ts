@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { getDocumentProxy } from 'unpdf';
 import { printToPdf } from '../../dev/server/chromium.mts';
 import { statementDocument } from '../../src/documents/statementDocument';
@@ -13,6 +12,7 @@ import {
   rupees,
 } from '../support/builders';
 import { pdfPages } from './pdfPages';
+import { expect, test } from './user';
 
 const TODAY = '2027-01-07';
 const vendor = aVendor({ openingBalanceMinor: 500_00 });

@@ -5,7 +5,14 @@ import {
   manyPurchases,
   springLedger,
 } from '../support/builders';
-import { control, entryRows, fill, launchWith, tap } from '../support/user';
+import {
+  control,
+  entryRows,
+  fill,
+  launchWith,
+  tap,
+  wait,
+} from '../support/user';
 
 const gupta = {
   vendor: aVendor({ id: 'gupta', name: 'Gupta Dairy' }),
@@ -31,6 +38,8 @@ test('results come from every vendor, newest first, each with its name', async (
 
 test('results have no cap', async () => {
   await search('item', [{ entries: manyPurchases(6000) }]);
+
+  await wait(250);
 
   expect(screen.getByText('6,000 entries')).toBeVisible();
 });

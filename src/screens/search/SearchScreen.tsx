@@ -1,15 +1,17 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { SearchBox } from '../../components/lists/SearchBox';
+import { useListedQuery } from '../../components/lists/useListedQuery';
+import { useStoreSelector } from '../../state/hooks';
+import { selectEntryCount } from '../../state/selectors/book';
 import { space } from '../../theme/sizes';
 import { SearchResults } from './components/SearchResults';
 
 export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  // The results follow the box, so neither opening nor typing waits for them.
-  const listedQuery = useDeferredValue<string | null>(query, null);
+  const listedQuery = useListedQuery(query, useStoreSelector(selectEntryCount));
 
   const header = (
     <>

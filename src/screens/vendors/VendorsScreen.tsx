@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -13,8 +13,6 @@ import { VendorList } from './components/VendorList';
 export function VendorsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<VendorOrder>('recent');
-  // The list follows the box, so typing never waits for it.
-  const listedQuery = useDeferredValue(query);
   const openScreen = useOpenScreen();
 
   const addVendor = useCallback(() => {
@@ -35,7 +33,7 @@ export function VendorsScreen(): ReactNode {
       </SearchBox>
       <VendorList
         order={order}
-        query={listedQuery}
+        query={query}
         onQueryChange={setQuery}
         onAddVendor={addVendor}
       />

@@ -1,13 +1,8 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
+import { useListedQuery } from '../../../components/lists/useListedQuery';
 import type { LedgerRow } from '../../../domain/balances';
 import {
   monthHeading,
@@ -35,8 +30,7 @@ export function EntryList({
 }: EntryListProps): ReactNode {
   const money = useMoney();
   const [query, setQuery] = useState('');
-  // The rows follow the box, so typing never waits for them.
-  const listedQuery = useDeferredValue(query);
+  const listedQuery = useListedQuery(query, ledger.entries.length) ?? '';
   const listing = useMemo(
     () => selectListing(ledger, filter, listedQuery, money),
     [ledger, filter, listedQuery, money],
