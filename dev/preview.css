@@ -49,3 +49,8 @@ input[type='date'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone does not hold the scroll position when rows above change height. */
+* {
+  overflow-anchor: none;
+}

@@ -11,8 +11,11 @@ type LongListProps<Item> = FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
 };
 
-// Left on, this holds the old first row in place and hides a new one above it.
-const FOLLOW_NEW_ROWS = { disabled: true };
+// FlashList holds the first visible key in place. Keyed by place, that corrects
+// for guessed heights, and a new first row does not land out of sight.
+function placeOf(_item: unknown, index: number): string {
+  return String(index);
+}
 
 /** Mounts only the rows near the screen. Rows are recycled, so they hold no state. */
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
@@ -20,7 +23,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
     <FlashList
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+      keyExtractor={placeOf}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -59,7 +59,6 @@ export function EntryList({
     <LongList
       ref={list}
       data={rows}
-      keyExtractor={({ entry }) => entry.id}
       renderItem={renderRow}
       initialScrollIndex={startIndex}
       ListHeaderComponent={

@@ -52,7 +52,6 @@ export const SearchResults = memo(function SearchResultsBody({
     <LongList
       ref={list}
       data={found}
-      keyExtractor={entry => entry.id}
       renderItem={renderEntry}
       ListHeaderComponent={found.length > 0 ? count : null}
       ListEmptyComponent={

@@ -27,7 +27,6 @@ export function StatementList({
   return (
     <LongList
       data={statement?.rows ?? []}
-      keyExtractor={({ entry }) => entry.id}
       renderItem={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>

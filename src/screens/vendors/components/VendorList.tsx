@@ -57,7 +57,6 @@ export const VendorList = memo(function VendorListBody({
     <LongList
       ref={list}
       data={listed}
-      keyExtractor={({ vendor }) => vendor.id}
       renderItem={renderVendor}
       ListEmptyComponent={blank}
       contentContainerStyle={styles.content}
