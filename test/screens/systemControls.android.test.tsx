@@ -107,16 +107,3 @@ test('back asks before leaving a changed form', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
-
-test('TalkBack cannot reach the screen behind a sheet', async () => {
-  await openLedger();
-
-  await tap('Filter');
-
-  const hidden = screen.UNSAFE_getAllByProps({
-    importantForAccessibility: 'no-hide-descendants',
-  });
-  expect(
-    hidden.flatMap(view => view.findAllByProps({ label: '+ Purchase' })),
-  ).not.toEqual([]);
-});

@@ -3,6 +3,7 @@ import { useScaledBasis } from '../layout/useScaledBasis';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { Overlay } from './Overlay';
+import { takeSpokenFocus } from './takeSpokenFocus';
 
 interface ConfirmDialogProps extends NoticeProps {
   verb: string;
@@ -44,7 +45,7 @@ export function ConfirmDialog({
       onDismiss={busy ? undefined : onCancel}
       buttons={buttons}
     >
-      <Notice accent={accent} {...notice} />
+      <Notice titleRef={takeSpokenFocus} accent={accent} {...notice} />
     </Overlay>
   );
 }

@@ -7,7 +7,7 @@ export const CountOverlayContext = createContext<
   ((change: number) => void) | null
 >(null);
 
-/** Draws sheets and dialogs over its children, which TalkBack then cannot reach. */
+/** Draws sheets and dialogs over its children, which a screen reader then cannot reach. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [openCount, countOverlay] = useReducer(
     (count: number, change: number) => count + change,
@@ -18,9 +18,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       <Portal.Host>
         <View
           collapsable={false}
-          importantForAccessibility={
-            openCount > 0 ? 'no-hide-descendants' : 'auto'
-          }
+          aria-hidden={openCount > 0}
           style={styles.fill}
         >
           {children}

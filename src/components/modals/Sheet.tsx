@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../ui/AppText';
 import { Overlay } from './Overlay';
+import { takeSpokenFocus } from './takeSpokenFocus';
 
 interface SheetProps {
   title: string;
@@ -17,7 +18,12 @@ export function Sheet({
 }: SheetProps): ReactNode {
   return (
     <Overlay kind="sheet" onDismiss={onDismiss} buttons={buttons}>
-      <AppText role="heading" variant="title" numberOfLines={2}>
+      <AppText
+        ref={takeSpokenFocus}
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+      >
         {title}
       </AppText>
       {children}

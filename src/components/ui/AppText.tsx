@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   maxScaleOf,
@@ -9,6 +9,7 @@ import type { Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 import { radius, space } from '../../theme/sizes';
 import { TINTS, type Accent } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -10,6 +10,7 @@ export interface NoticeProps {
   icon: IconName;
   accent?: Accent;
   title: string;
+  titleRef?: Ref<Text>;
   message?: ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function Notice({
   icon,
   accent = 'green',
   title,
+  titleRef,
   message,
 }: NoticeProps): ReactNode {
   const { palette } = useAppTheme();
@@ -26,7 +28,7 @@ export function Notice({
       <View style={[styles.disc, { backgroundColor: palette[TINTS[accent]] }]}>
         <Glyph name={icon} tone={accent} size={36} />
       </View>
-      <AppText role="heading" variant="title" centered>
+      <AppText ref={titleRef} role="heading" variant="title" centered>
         {title}
       </AppText>
       {message !== undefined && (
