@@ -27,10 +27,40 @@ export const textStyles = {
 };
 
 export type TextVariant = keyof typeof textStyles;
+export type SizedVariant = Exclude<TextVariant, 'emphasis'>;
 
 const LARGE_VARIANTS: TextVariant[] = ['headline', 'figure', 'title'];
 
 /** As in the systems' own apps, text that is large already grows less. */
 export function maxScaleOf(variant: TextVariant): number {
   return LARGE_VARIANTS.includes(variant) ? 1.35 : MAX_TEXT_SCALE;
+}
+
+// A little more than Roboto Bold takes, in ems.
+const DIGIT_WIDTH = 0.6;
+const MARK_WIDTH = 0.3;
+const SIGN_WIDTH = 0.9;
+
+function widthOfCharacter(character: string): number {
+  if (/[\p{Nd}a-z]/u.test(character)) {
+    return DIGIT_WIDTH;
+  }
+  return /[.,\s]/.test(character) ? MARK_WIDTH : SIGN_WIDTH;
+}
+
+/** The room that an amount needs, guessed on the wide side. */
+export function widthOfFigure(
+  text: string,
+  variant: SizedVariant,
+  fontScale: number,
+): number {
+  const ems = [...text].reduce(
+    (sum, character) => sum + widthOfCharacter(character),
+    0,
+  );
+  return (
+    ems *
+    textStyles[variant].fontSize *
+    Math.min(fontScale, maxScaleOf(variant))
+  );
 }

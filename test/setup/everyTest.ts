@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { format } from 'node:util';
+import { setScreen } from '../support/phoneSettings';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -11,6 +12,7 @@ fc.configureGlobal({ seed: 20270107, numRuns: 50 });
 let complaints = [];
 
 beforeEach(() => {
+  setScreen();
   setTimeZone('Asia/Kolkata');
   jest.useFakeTimers({ now: new Date('2027-01-07T10:00:00') });
 

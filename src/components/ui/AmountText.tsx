@@ -1,7 +1,24 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { roomInsideCard } from '../../theme/sizes';
+import { widthOfFigure, type SizedVariant } from '../../theme/textStyles';
 import { AppText, type AppTextProps } from './AppText';
 
-/** An amount is never cut off or broken: with too little room, it shrinks. */
-export function AmountText(props: AppTextProps): ReactNode {
-  return <AppText numberOfLines={1} adjustsFontSizeToFit {...props} />;
+interface AmountTextProps extends AppTextProps {
+  variant: SizedVariant;
+  children: string;
+}
+
+/**
+ * An amount is never cut off or broken: with too little room, it shrinks. Only
+ * one that may not fit is allowed to, as Android shrinks it even when it fits.
+ */
+export function AmountText(props: AmountTextProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const mayNotFit =
+    widthOfFigure(props.children, props.variant, fontScale) >
+    roomInsideCard(width);
+  return (
+    <AppText numberOfLines={1} adjustsFontSizeToFit={mayNotFit} {...props} />
+  );
 }

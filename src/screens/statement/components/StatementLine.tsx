@@ -30,7 +30,7 @@ interface StatementLineProps {
 export function StatementLine({
   title,
   caption,
-  amount,
+  amount = '',
   balance,
   tone,
   amountTone = tone,

@@ -1,0 +1,5 @@
+import { Dimensions } from 'react-native';
+
+export function setScreen({ width = 360, height = 740, fontScale = 1 } = {}) {
+  Dimensions.set({ window: { width, height, fontScale, scale: 2 } });
+}
