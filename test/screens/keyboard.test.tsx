@@ -1,13 +1,58 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { springLedger } from '../support/builders';
-import { launch, ledgerTotals, openLedger } from '../support/user';
+import { setScreen } from '../support/phoneSettings';
+import {
+  control,
+  launch,
+  launchWith,
+  ledgerTotals,
+  openLedger,
+  tap,
+} from '../support/user';
 
 function keyboard(event) {
-  act(() =>
-    DeviceEventEmitter.emit(event, { endCoordinates: { height: 260 } }),
-  );
+  const endCoordinates = { height: 260, screenY: 480 };
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
 }
+
+function roomUnder(element) {
+  const padding =
+    typeof element.type === 'string'
+      ? StyleSheet.flatten(element.props.style)?.paddingBottom
+      : 0;
+  return (padding ?? 0) + (element.parent ? roomUnder(element.parent) : 0);
+}
+
+afterEach(() => keyboard('keyboardDidHide'));
+
+test('Save moves above a keyboard that opens', async () => {
+  await launchWith();
+  await tap('Add vendor');
+
+  keyboard('keyboardDidShow');
+
+  expect(roomUnder(control('Save'))).toBe(260);
+});
+
+test('Save stands above a keyboard left open by the screen before', async () => {
+  await launchWith();
+  keyboard('keyboardDidShow');
+
+  await tap('Add vendor');
+
+  expect(roomUnder(control('Save'))).toBe(260);
+});
+
+test('Save moves back down when that keyboard closes', async () => {
+  await launchWith();
+  keyboard('keyboardDidShow');
+  await tap('Add vendor');
+
+  keyboard('keyboardDidHide');
+
+  expect(roomUnder(control('Save'))).toBe(0);
+});
 
 test("setup's welcome makes way for the keyboard", async () => {
   await launch();
@@ -33,7 +78,7 @@ test.each([
 ])(
   'a ledger %i points high shows the totals %j over the keyboard',
   async (height, totals) => {
-    Dimensions.set({ window: { width: 360, height, scale: 2, fontScale: 1 } });
+    setScreen({ height });
     await openLedger(springLedger());
 
     keyboard('keyboardDidShow');

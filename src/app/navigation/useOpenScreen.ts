@@ -8,10 +8,7 @@ type OpenScreen = <Name extends keyof RouteParams>(
   ...params: RouteParams[Name] extends undefined ? [] : [RouteParams[Name]]
 ) => void;
 
-/**
- * Navigates with the keyboard closed. A screen makes way for the keyboard only
- * when it sees it open, so one left up by a search box would cover Save.
- */
+/** Navigates, and closes a keyboard that a search box has left up. */
 export function useOpenScreen(): OpenScreen {
   const navigation = useNavigation();
   return useCallback(

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme/sizes';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { AboveKeyboard } from './AboveKeyboard';
 
 interface ScreenProps {
   /** Drawn on the green band at the top. */
@@ -26,10 +27,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const bar = { backgroundColor: palette.card, borderColor: palette.border };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, so the room kept for that can go under it.
-      keyboardVerticalOffset={-insets.bottom}
+    <AboveKeyboard
       style={[styles.fill, { backgroundColor: palette.background }]}
     >
       <View style={[sides, band]}>{header}</View>
@@ -39,7 +37,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           <View style={styles.footer}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { RouteProps } from '../../app/navigation/routeParams';
 import { useOpenScreen } from '../../app/navigation/useOpenScreen';
+import { useIsKeyboardOpen } from '../../components/layout/keyboard';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
-import { useIsKeyboardOpen } from '../../components/layout/useIsKeyboardOpen';
 import { NO_FILTER } from '../../domain/ledgerFilter';
 import { useLedger } from '../../state/hooks';
 import { AddEntryButtons } from './components/AddEntryButtons';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsKeyboardOpen } from '../../../components/layout/useIsKeyboardOpen';
+import { useIsKeyboardOpen } from '../../../components/layout/keyboard';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { SearchBox } from '../../../components/lists/SearchBox';
 import type { Totals } from '../../../domain/balances';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsKeyboardOpen } from '../../../components/layout/keyboard';
 import { TitleBar } from '../../../components/layout/TitleBar';
-import { useIsKeyboardOpen } from '../../../components/layout/useIsKeyboardOpen';
 import { AppText } from '../../../components/ui/AppText';
 import { LeafMark } from '../../../components/ui/LeafMark';
 import { space } from '../../../theme/sizes';
