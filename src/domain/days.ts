@@ -7,10 +7,11 @@ const SHORT_MONTHS = moment.monthsShort();
 
 /** The day that an instant falls on in the phone's time zone. */
 export function dayOf(instant: Date): Day {
-  const year = String(instant.getFullYear()).padStart(4, '0');
-  const month = String(instant.getMonth() + 1).padStart(2, '0');
-  const date = String(instant.getDate()).padStart(2, '0');
-  return `${year}-${month}-${date}`;
+  return moment(instant).format(DAY_FORMAT);
+}
+
+export function currentDay(): Day {
+  return dayOf(new Date());
 }
 
 /** Noon exists on every day, while a clock change can skip midnight. */

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf } from '../../domain/days';
+import { currentDay } from '../../domain/days';
 import {
   isBackwards,
   periodOf,
@@ -29,15 +29,13 @@ export function PeriodControl({
   onChange,
 }: PeriodControlProps): ReactNode {
   // Kept apart from the dates, which may be custom and still make a whole month.
-  const [preset, setPreset] = useState(() =>
-    presetOf(period, dayOf(new Date())),
-  );
+  const [preset, setPreset] = useState(() => presetOf(period, currentDay()));
   const half = useScaledBasis(138);
 
   function choose(next: PeriodPreset): void {
     const keepsDates = next === 'custom' && period !== null;
     setPreset(next);
-    onChange(keepsDates ? period : periodOf(next, dayOf(new Date())));
+    onChange(keepsDates ? period : periodOf(next, currentDay()));
   }
 
   return (

@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { useRecordForm } from '../../components/forms/useRecordForm';
 import { showSuccess } from '../../components/ui/toasts';
 import { findEntry } from '../../domain/changes';
-import { dayOf } from '../../domain/days';
+import { currentDay } from '../../domain/days';
 import { latestEntryDate } from '../../domain/fieldRules';
 import { checkEntry, type EntryValues } from '../../domain/formRules';
 import { toFieldText, type MoneyFormat } from '../../domain/money';
@@ -79,13 +79,9 @@ export function useEntryForm({
     () =>
       stored
         ? valuesOf(stored, money)
-        : blankValues(vendorId, type, dayOf(new Date())),
+        : blankValues(vendorId, type, currentDay()),
     (values: EntryValues) =>
-      checkEntry(
-        values,
-        money,
-        latestEntryDate(dayOf(new Date()), stored?.date),
-      ),
+      checkEntry(values, money, latestEntryDate(currentDay(), stored?.date)),
   );
 
   async function storeAndClose(draft: EntryDraft): Promise<void> {

@@ -7,7 +7,7 @@ import { useIsCramped } from '../../components/layout/useIsCramped';
 import { BlankList } from '../../components/lists/BlankList';
 import type { PrintJob } from '../../documents/printJob';
 import { statementDocument } from '../../documents/statementDocument';
-import { dayOf } from '../../domain/days';
+import { currentDay } from '../../domain/days';
 import { MAX_STATEMENT_ROWS } from '../../domain/limits';
 import { isBackwards, type Period } from '../../domain/periods';
 import type { Ledger } from '../../domain/records';
@@ -33,7 +33,7 @@ function StatementPreview({
   const businessName = useStoreSelector(selectBusinessName);
   const [period, setPeriod] = useState(startingPeriod);
   const statement = useMemo(
-    () => selectStatement(ledger, businessName, period, dayOf(new Date())),
+    () => selectStatement(ledger, businessName, period, currentDay()),
     [ledger, businessName, period],
   );
   const canShow = !isBackwards(period) && !isTooLong(statement);
@@ -44,7 +44,7 @@ function StatementPreview({
 
   // The day is read again, as the preview may have stayed open overnight.
   function writePdf(): PrintJob {
-    const today = dayOf(new Date());
+    const today = currentDay();
     return statementDocument(
       selectStatement(ledger, businessName, period, today),
       money,

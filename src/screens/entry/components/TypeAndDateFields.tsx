@@ -4,7 +4,7 @@ import { DayField } from '../../../components/forms/DayField';
 import { PickerField } from '../../../components/forms/PickerField';
 import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
-import { dayOf } from '../../../domain/days';
+import { currentDay } from '../../../domain/days';
 import { latestEntryDate } from '../../../domain/fieldRules';
 import type { EntryValues } from '../../../domain/formRules';
 import type { Day } from '../../../domain/records';
@@ -35,7 +35,7 @@ export function TypeAndDateFields({
         label="Date"
         day={date.field.value}
         onChange={date.field.onChange}
-        getLatestDay={() => latestEntryDate(dayOf(new Date()), storedDate)}
+        getLatestDay={() => latestEntryDate(currentDay(), storedDate)}
         error={date.fieldState.error?.message}
         style={half}
       />

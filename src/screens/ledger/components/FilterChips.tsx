@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { Pill } from '../../../components/ui/Pill';
-import { dayOf } from '../../../domain/days';
+import { currentDay } from '../../../domain/days';
 import { namePeriod } from '../../../domain/periods';
 import { TYPE_LABELS } from '../../../domain/wording';
 import type { FilterProps } from './FilterButton';
@@ -34,7 +34,7 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
       )}
       {filter.period !== null && (
         <RemovableChip
-          label={namePeriod(filter.period, dayOf(new Date()))}
+          label={namePeriod(filter.period, currentDay())}
           onRemove={() => onChange({ ...filter, period: null })}
         />
       )}

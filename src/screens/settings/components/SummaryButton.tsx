@@ -3,7 +3,7 @@ import { usePdfSheet } from '../../../components/pdf/usePdfSheet';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import type { PrintJob } from '../../../documents/printJob';
 import { summaryDocument } from '../../../documents/summaryDocument';
-import { dayOf } from '../../../domain/days';
+import { currentDay } from '../../../domain/days';
 import { buildSummary } from '../../../domain/summary';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import {
@@ -24,7 +24,7 @@ export function SummaryButton({ label }: { label: string }): ReactNode {
     return summaryDocument(
       buildSummary(businessName, ledgers, collator),
       money,
-      dayOf(new Date()),
+      currentDay(),
     );
   }
 
