@@ -10,8 +10,13 @@ export function dayOf(instant: Date): Day {
   return moment(instant).format(DAY_FORMAT);
 }
 
+/**
+ * Hermes's Date keeps the time zone that the app started in, while its
+ * formatters ask the phone each time. After travel, only they know the day.
+ */
 export function currentDay(): Day {
-  return dayOf(new Date());
+  const written = new Date().toLocaleDateString('en-US');
+  return moment(written, 'M/D/YYYY').format(DAY_FORMAT);
 }
 
 /** Noon exists on every day, while a clock change can skip midnight. */

@@ -68,6 +68,23 @@ test('an app left open overnight offers the new day', async () => {
   expect(control('Date')).toHaveAccessibilityValue({ text: '8 Jan 2027' });
 });
 
+test("after travel, a new entry takes the day of the phone's new zone", async () => {
+  await openLedger();
+  // As on Hermes: Date stays in Kolkata, and only formatters follow the phone.
+  const inLosAngeles = jest
+    .spyOn(Date.prototype, 'toLocaleDateString')
+    .mockImplementation(locale =>
+      new Intl.DateTimeFormat(locale, {
+        timeZone: 'America/Los_Angeles',
+      }).format(Date.now()),
+    );
+
+  await tap('+ Purchase');
+  inLosAngeles.mockRestore();
+
+  expect(control('Date')).toHaveAccessibilityValue({ text: '6 Jan 2027' });
+});
+
 test('tomorrow is saved', async () => {
   await savePurchaseDated('2027-01-08');
 
