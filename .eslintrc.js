@@ -1,3 +1,20 @@
+// Each folder of src/ imports only those after it.
+const FOLDERS = [
+  'screens',
+  'components',
+  'hooks',
+  'navigation',
+  'state',
+  'services',
+  'documents',
+  'theme',
+  'domain',
+];
+
+const FOR_ENTRY_POINTS = {
+  group: ['**/../app/**', '**/../phone/**'],
+  message: 'Only an entry point imports app/ and phone/.',
+};
 const NOT_IN_THE_APP = {
   group: [
     '**/dev/**',
@@ -16,27 +33,17 @@ const NATIVE_LIBRARIES = {
     '@dr.pogodin/react-native-fs',
     'react-native-share',
     '@react-native-community/datetimepicker',
-    '**/services/*/phone*',
   ],
   message:
     "Use a service's interface. Only index.js hands in the phone's version.",
 };
 const STORAGE = {
-  group: ['**/services/storage/*', '**/state/storage/*'],
+  group: ['**/services/storage', '**/state/storage/*'],
   allowTypeImports: true,
   message: 'Only state/ calls storage.',
 };
 const FRAMEWORKS = {
-  group: [
-    'react*',
-    '@react*/*',
-    '@reduxjs/*',
-    '**/app/**',
-    '**/screens/**',
-    '**/components/**',
-    '**/state/**',
-    '**/services/**',
-  ],
+  group: ['react*', '@react*/*', '@reduxjs/*'],
   message: 'domain/ and documents/ are plain functions on plain data.',
 };
 
@@ -59,12 +66,28 @@ const INTL_HERMES_LACKS = [
   'Segmenter',
 ];
 
-function forbidImports(...patterns) {
+function foldersAbove(folder) {
+  const above = FOLDERS.filter((_, index) => index < FOLDERS.indexOf(folder));
+  return above.map(name => ({
+    group: [`**/../${name}/**`],
+    message: `${name}/ imports ${folder}/, and folders import one way.`,
+  }));
+}
+
+function forbidImports(folder, ...patterns) {
+  const inEveryFolder = [
+    NOT_IN_THE_APP,
+    FOR_ENTRY_POINTS,
+    ...foldersAbove(folder),
+  ];
   return {
-    '@typescript-eslint/no-restricted-imports': [
-      'error',
-      { patterns: [NOT_IN_THE_APP, ...patterns] },
-    ],
+    files: [`src/${folder}/**`],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [...inEveryFolder, ...patterns] },
+      ],
+    },
   };
 }
 
@@ -93,7 +116,6 @@ module.exports = {
     {
       files: ['src/**'],
       rules: {
-        ...forbidImports(NATIVE_LIBRARIES, STORAGE),
         // What the console prints reaches the system log.
         'no-console': 'error',
         'no-empty': 'error',
@@ -127,12 +149,13 @@ module.exports = {
         'react-native/no-color-literals': 'error',
       },
     },
-    { files: ['src/services/**'], rules: forbidImports() },
-    { files: ['src/state/**'], rules: forbidImports(NATIVE_LIBRARIES) },
-    {
-      files: ['src/{domain,documents}/**'],
-      rules: forbidImports(NATIVE_LIBRARIES, FRAMEWORKS),
-    },
+    ...['app', ...FOLDERS].map(folder =>
+      forbidImports(folder, NATIVE_LIBRARIES, STORAGE),
+    ),
+    forbidImports('phone'),
+    forbidImports('state', NATIVE_LIBRARIES),
+    forbidImports('documents', NATIVE_LIBRARIES, FRAMEWORKS),
+    forbidImports('domain', NATIVE_LIBRARIES, FRAMEWORKS),
     {
       files: ['test/**'],
       excludedFiles: ['test/browser/**'],

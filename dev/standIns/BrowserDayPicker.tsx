@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '../../src/components/modals/Sheet';
 import { ActionButton } from '../../src/components/ui/ActionButton';
-import type { DayPickerProps } from '../../src/services/dayPicking/dayPicker';
+import type { DayPickerProps } from '../../src/services/dayPicker';
 
 export function BrowserDayPicker({
   title,

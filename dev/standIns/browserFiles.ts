@@ -1,5 +1,5 @@
-import type { PdfRenderer } from '../../src/services/pdf/pdfRenderer';
-import type { Sharer } from '../../src/services/sharing/sharer';
+import type { PdfRenderer } from '../../src/services/pdfRenderer';
+import type { Sharer } from '../../src/services/sharer';
 
 // A file's "path" here is a blob URL, which lasts until the page is closed.
 const fileNames = new Map<string, string>();

@@ -1,5 +1,5 @@
 import { clear, createStore, getMany, keys, setMany } from 'idb-keyval';
-import type { Storage } from '../../src/services/storage/storage';
+import type { Storage } from '../../src/services/storage';
 
 export function createBrowserStorage(database: string): Storage {
   const store = createStore(database, 'keyval');

@@ -5,8 +5,8 @@ import { ToastHost } from '../components/ui/ToastHost';
 import type { Services } from '../services/services';
 import { CrashBoundary } from './CrashBoundary';
 import { Launcher } from './Launcher';
-import { Routes } from './navigation/Routes';
-import { Providers } from './providers/Providers';
+import { Providers } from './Providers';
+import { Routes } from './Routes';
 
 export function App({ services }: { services: Services }): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { showError } from '../components/ui/toasts';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { showError } from '../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../state/hooks';
 import { openBook, prepareFolders } from '../state/thunks/launch';
 

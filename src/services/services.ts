@@ -1,7 +1,7 @@
-import type { DayPicker } from './dayPicking/dayPicker';
-import type { PdfRenderer } from './pdf/pdfRenderer';
-import type { Sharer } from './sharing/sharer';
-import type { Storage } from './storage/storage';
+import type { DayPicker } from './dayPicker';
+import type { PdfRenderer } from './pdfRenderer';
+import type { Sharer } from './sharer';
+import type { Storage } from './storage';
 
 /** All that the app needs from the device. An entry point hands these in. */
 export interface Services {

@@ -7,6 +7,7 @@ import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
+  useTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
@@ -92,4 +93,8 @@ export function navigationThemeOf({
       notification: palette.red,
     },
   };
+}
+
+export function useAppTheme(): AppTheme {
+  return useTheme<AppTheme>();
 }

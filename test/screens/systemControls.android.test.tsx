@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { PhoneDayPicker } from '../../src/services/dayPicking/PhoneDayPicker';
+import { PhoneDayPicker } from '../../src/phone/PhoneDayPicker';
 import { fakePhone } from '../fakes/fakePhone';
 import { storedBook } from '../support/builders';
 import {

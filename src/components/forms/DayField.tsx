@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import { useServices } from '../../app/providers/servicesContext';
 import { formatDay } from '../../domain/days';
 import type { Day } from '../../domain/records';
+import { useServices } from '../../hooks/useServices';
 import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { space } from '../../theme/sizes';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { AppText } from '../ui/AppText';
 import { Glyph, type IconName } from '../ui/Glyph';
 import { fieldStyles } from './fieldStyles';

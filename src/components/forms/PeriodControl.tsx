@@ -9,8 +9,8 @@ import {
   type Period,
   type PeriodPreset,
 } from '../../domain/periods';
+import { useScaledBasis } from '../../hooks/textSize';
 import { space } from '../../theme/sizes';
-import { useScaledBasis } from '../layout/useScaledBasis';
 import { WrapRow } from '../layout/WrapRow';
 import { ChoicePills } from './ChoicePills';
 import { DayField } from './DayField';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/sizes';
 import { fonts, textStyles } from '../../theme/textStyles';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { Sheet } from '../modals/Sheet';
 import { ActionButton } from '../ui/ActionButton';
 import type { Choice } from './ChoicePills';

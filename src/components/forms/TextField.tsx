@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_TEXT_SCALE } from '../../theme/textStyles';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { KeepInViewContext } from '../layout/ScrollBody';
 import { Field } from './Field';
 import { fieldStyles } from './fieldStyles';

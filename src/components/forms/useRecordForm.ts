@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { FormCheck } from '../../domain/formRules';
-import { useTask } from '../ui/useTask';
+import { useTask } from '../../hooks/useTask';
 
 type Check<Values, Draft> = (values: Values) => FormCheck<Values, Draft>;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardTop } from './keyboard';
+import { useKeyboardTop } from '../../hooks/keyboard';
 
 /**
  * A full-height view whose content ends where the keyboard begins. React

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../theme/sizes';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import type { IconName } from '../ui/Glyph';
 
 interface HeaderButtonProps {

@@ -9,8 +9,8 @@ import {
 } from '../../domain/wording';
 import { useMoney } from '../../state/hooks';
 import { radius, space } from '../../theme/sizes';
+import { useAppTheme } from '../../theme/themes';
 import { TINTS, TYPE_TONES } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { WrapRow } from '../layout/WrapRow';
 import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';

@@ -3,7 +3,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import {
+  useEffect,
+  useRef,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { space } from '../../theme/sizes';
 
@@ -28,6 +34,17 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
       {...props}
     />
   );
+}
+
+/** A ref for a list that starts again from its top when `listingKey` changes. */
+export function useBackToTop<Item>(
+  listingKey: string,
+): RefObject<FlashListRef<Item> | null> {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [listingKey]);
+  return list;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { space, TOUCH_TARGET } from '../../theme/sizes';
 import { MAX_TEXT_SCALE } from '../../theme/textStyles';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { fieldStyles } from '../forms/fieldStyles';
 import { Glyph } from '../ui/Glyph';
 

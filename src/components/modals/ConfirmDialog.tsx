@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useScaledBasis } from '../layout/useScaledBasis';
+import { useScaledBasis } from '../../hooks/textSize';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { Overlay } from './Overlay';

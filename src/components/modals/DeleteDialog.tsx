@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTask } from '../ui/useTask';
+import { useTask } from '../../hooks/useTask';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DeleteDialogProps {

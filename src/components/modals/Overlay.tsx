@@ -9,7 +9,7 @@ import {
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { WrapRow } from '../layout/WrapRow';
 import { CountOverlayContext } from './OverlayHost';
 

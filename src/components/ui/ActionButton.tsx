@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
+import { useAppTheme } from '../../theme/themes';
 import type { Accent, Tone } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Glyph, type IconName } from './Glyph';
 

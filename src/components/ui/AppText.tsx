@@ -5,8 +5,8 @@ import {
   textStyles,
   type TextVariant,
 } from '../../theme/textStyles';
+import { useAppTheme } from '../../theme/themes';
 import type { Tone } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 
 export interface AppTextProps extends TextProps {
   ref?: Ref<Text>;

@@ -1,8 +1,8 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
 import type { ReactNode } from 'react';
 import { Icon } from 'react-native-paper';
+import { useAppTheme } from '../../theme/themes';
 import type { Tone } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 
 export type IconName = MaterialDesignIconsIconName;
 

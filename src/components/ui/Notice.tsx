@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type Text } from 'react-native';
 import { radius, space } from '../../theme/sizes';
+import { useAppTheme } from '../../theme/themes';
 import { TINTS, type Accent } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Glyph, type IconName } from './Glyph';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space } from '../../theme/sizes';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 
 /** A card. */
 export function Panel({ style, ...viewProps }: ViewProps): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 import { AppText } from './AppText';
 import { Glyph, type IconName } from './Glyph';
 

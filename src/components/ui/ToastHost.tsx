@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, space } from '../../theme/sizes';
+import { useAppTheme } from '../../theme/themes';
 import { TINTS, type Accent } from '../../theme/tones';
-import { useAppTheme } from '../../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Glyph, type IconName } from './Glyph';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import type { RouteProps } from '../../app/navigation/routeParams';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
-import { useIsCramped } from '../../components/layout/useIsCramped';
 import { WrapRow } from '../../components/layout/WrapRow';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
+import { useIsCramped } from '../../hooks/textSize';
+import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger } from '../../state/hooks';
 import { AmountField } from './components/AmountField';
 import { DeleteEntryButton } from './components/DeleteEntryButton';

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useRecordForm } from '../../components/forms/useRecordForm';
-import { showSuccess } from '../../components/ui/toasts';
 import { findEntry } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
 import { latestEntryDate } from '../../domain/fieldRules';
@@ -16,6 +15,7 @@ import type {
   Ledger,
 } from '../../domain/records';
 import { nameEntry } from '../../domain/wording';
+import { showSuccess } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
 import { deleteEntry, saveEntry } from '../../state/thunks/changes';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeafMark } from '../../components/ui/LeafMark';
-import { useAppTheme } from '../../theme/useAppTheme';
+import { useAppTheme } from '../../theme/themes';
 
 /** Looks the same as the native launch screen that it follows. */
 export function LaunchScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { FaultScreen } from '../../components/layout/FaultScreen';
 import { ActionButton } from '../../components/ui/ActionButton';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
 import type { BookProblem } from '../../state/storage/UnreadableBookError';
 import { openBook } from '../../state/thunks/launch';

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { RouteProps } from '../../app/navigation/routeParams';
-import { useOpenScreen } from '../../app/navigation/useOpenScreen';
-import { useIsKeyboardOpen } from '../../components/layout/keyboard';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { NO_FILTER } from '../../domain/ledgerFilter';
+import { useIsKeyboardOpen } from '../../hooks/keyboard';
+import type { RouteProps } from '../../navigation/routeParams';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useLedger } from '../../state/hooks';
 import { AddEntryButtons } from './components/AddEntryButtons';
 import { BalanceCard } from './components/BalanceCard';

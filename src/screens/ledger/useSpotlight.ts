@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { showSuccess } from '../../components/ui/toasts';
 import type { LedgerRow } from '../../domain/balances';
+import { showSuccess } from '../../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
 import { spotlight } from '../../state/slices/spotlight';
 

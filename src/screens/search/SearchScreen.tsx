@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { SearchBox } from '../../components/lists/SearchBox';
-import { useListedQuery } from '../../components/lists/useListedQuery';
+import { useListedQuery } from '../../hooks/useListedQuery';
 import { useStoreSelector } from '../../state/hooks';
 import { selectEntryCount } from '../../state/selectors/book';
 import { space } from '../../theme/sizes';

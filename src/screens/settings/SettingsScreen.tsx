@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { displayName, version } from '../../../app.json';
-import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { BusinessCard } from './components/BusinessCard';
 import { SummaryButton } from './components/SummaryButton';
 import { TitledCard } from './components/TitledCard';

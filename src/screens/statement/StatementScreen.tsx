@@ -1,9 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import type { RouteProps } from '../../app/navigation/routeParams';
 import { PeriodControl } from '../../components/forms/PeriodControl';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
-import { useIsCramped } from '../../components/layout/useIsCramped';
 import { BlankList } from '../../components/lists/BlankList';
 import type { PrintJob } from '../../documents/printJob';
 import { statementDocument } from '../../documents/statementDocument';
@@ -13,6 +11,8 @@ import { isBackwards, type Period } from '../../domain/periods';
 import type { Ledger } from '../../domain/records';
 import { isTooLong } from '../../domain/statement';
 import { countOfEntries, formatCount } from '../../domain/wording';
+import { useIsCramped } from '../../hooks/textSize';
+import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger, useMoney, useStoreSelector } from '../../state/hooks';
 import { selectBusinessName } from '../../state/selectors/book';
 import { selectStatement } from '../../state/selectors/entries';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
-import type { RouteProps } from '../../app/navigation/routeParams';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { TextField } from '../../components/forms/TextField';
 import { useRecordForm } from '../../components/forms/useRecordForm';
@@ -9,10 +8,11 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
-import { showSuccess } from '../../components/ui/toasts';
 import { checkVendor, type VendorValues } from '../../domain/formRules';
 import { toFieldText, type MoneyFormat } from '../../domain/money';
 import type { Vendor, VendorDraft } from '../../domain/records';
+import type { RouteProps } from '../../navigation/routeParams';
+import { showSuccess } from '../../services/toasts';
 import {
   useMoney,
   useStoreDispatch,

@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOpenScreen } from '../../app/navigation/useOpenScreen';
 import { Screen } from '../../components/layout/Screen';
 import { SearchBox } from '../../components/lists/SearchBox';
 import type { VendorOrder } from '../../domain/vendorList';
+import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { space } from '../../theme/sizes';
 import { AddVendorButton } from './components/AddVendorButton';
 import { PayablesHeader } from './components/PayablesHeader';

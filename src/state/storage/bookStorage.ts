@@ -1,5 +1,5 @@
 import type { Book } from '../../domain/records';
-import type { Storage } from '../../services/storage/storage';
+import type { Storage } from '../../services/storage';
 import { NOTHING_STORED, SETTINGS_KEY, type StoredBook } from './format';
 import { groupIntoLedgers } from './groupIntoLedgers';
 import { changedPages, type Pages } from './pages';

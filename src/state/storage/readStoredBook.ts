@@ -1,5 +1,5 @@
 import type { Settings } from '../../domain/records';
-import type { Storage } from '../../services/storage/storage';
+import type { Storage } from '../../services/storage';
 import {
   isEntry,
   isFromNewerApp,

@@ -1,5 +1,5 @@
 import type { PrintJob } from '../../documents/printJob';
-import type { SheetPurpose } from '../../services/sharing/sharer';
+import type { SheetPurpose } from '../../services/sharer';
 import { selectIsBookUsable } from '../selectors/book';
 import type { Thunk } from '../store';
 

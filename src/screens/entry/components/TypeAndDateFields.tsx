@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { DayField } from '../../../components/forms/DayField';
 import { PickerField } from '../../../components/forms/PickerField';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { currentDay } from '../../../domain/days';
 import { latestEntryDate } from '../../../domain/fieldRules';
 import type { EntryValues } from '../../../domain/formRules';
 import type { Day } from '../../../domain/records';
 import { TYPE_CHOICES } from '../../../domain/wording';
+import { useScaledBasis } from '../../../hooks/textSize';
 
 interface TypeAndDateFieldsProps {
   control: Control<EntryValues>;

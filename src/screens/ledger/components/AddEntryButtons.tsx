@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import { useScaledBasis } from '../../../hooks/textSize';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
 
 export function AddEntryButtons({ vendorId }: { vendorId: string }): ReactNode {
   const openScreen = useOpenScreen();

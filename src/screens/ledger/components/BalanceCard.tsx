@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../../../components/layout/useIsCramped';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
 import { Pill } from '../../../components/ui/Pill';
 import type { Ledger } from '../../../domain/records';
 import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
 import { selectStanding } from '../../../state/selectors/vendors';
 import { radius, space } from '../../../theme/sizes';
+import { useAppTheme } from '../../../theme/themes';
 import { balanceTone } from '../../../theme/tones';
-import { useAppTheme } from '../../../theme/useAppTheme';
 
 interface BalanceCardProps {
   ledger: Ledger;

@@ -2,7 +2,6 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
-import { useListedQuery } from '../../../components/lists/useListedQuery';
 import type { LedgerRow } from '../../../domain/balances';
 import {
   monthHeading,
@@ -10,6 +9,7 @@ import {
   type LedgerFilter,
 } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
+import { useListedQuery } from '../../../hooks/useListedQuery';
 import { useMoney } from '../../../state/hooks';
 import { selectListing } from '../../../state/selectors/entries';
 import { useSpotlight } from '../useSpotlight';

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { EntryCard } from '../../../components/lists/EntryCard';
 import { AppText } from '../../../components/ui/AppText';
 import type { LedgerRow } from '../../../domain/balances';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { space } from '../../../theme/sizes';
 
 interface EntryRowProps extends LedgerRow {

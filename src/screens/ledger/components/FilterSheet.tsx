@@ -5,12 +5,12 @@ import {
 } from '../../../components/forms/ChoicePills';
 import { Field } from '../../../components/forms/Field';
 import { PeriodControl } from '../../../components/forms/PeriodControl';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { Sheet } from '../../../components/modals/Sheet';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { NO_FILTER, type LedgerFilter } from '../../../domain/ledgerFilter';
 import { isBackwards } from '../../../domain/periods';
 import { TYPE_CHOICES } from '../../../domain/wording';
+import { useScaledBasis } from '../../../hooks/textSize';
 
 interface FilterSheetProps {
   filter: LedgerFilter;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useIsKeyboardOpen } from '../../../components/layout/keyboard';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { SearchBox } from '../../../components/lists/SearchBox';
 import type { Totals } from '../../../domain/balances';
 import type { LedgerFilter } from '../../../domain/ledgerFilter';
+import { useIsKeyboardOpen } from '../../../hooks/keyboard';
 import { space } from '../../../theme/sizes';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';

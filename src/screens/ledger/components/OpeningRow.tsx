@@ -4,7 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Panel } from '../../../components/ui/Panel';
 import { describeBalance } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
-import { useAppTheme } from '../../../theme/useAppTheme';
+import { useAppTheme } from '../../../theme/themes';
 
 export function OpeningRow({
   balanceMinor,

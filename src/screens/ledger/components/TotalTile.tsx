@@ -5,8 +5,8 @@ import { AppText } from '../../../components/ui/AppText';
 import { Panel } from '../../../components/ui/Panel';
 import { useMoney } from '../../../state/hooks';
 import { radius, space } from '../../../theme/sizes';
+import { useAppTheme } from '../../../theme/themes';
 import type { Accent } from '../../../theme/tones';
-import { useAppTheme } from '../../../theme/useAppTheme';
 
 interface TotalTileProps {
   label: string;

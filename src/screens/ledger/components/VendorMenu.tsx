@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { DeleteDialog } from '../../../components/modals/DeleteDialog';
 import { Sheet } from '../../../components/modals/Sheet';
 import { AppText } from '../../../components/ui/AppText';
 import { Glyph, type IconName } from '../../../components/ui/Glyph';
-import { showSuccess } from '../../../components/ui/toasts';
 import type { Ledger } from '../../../domain/records';
 import { isolate } from '../../../domain/text';
 import { countOfEntries } from '../../../domain/wording';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
+import { showSuccess } from '../../../services/toasts';
 import { useStoreDispatch } from '../../../state/hooks';
 import { deleteVendor } from '../../../state/thunks/changes';
 import { radius, space, TOUCH_TARGET } from '../../../theme/sizes';

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { EntryCard } from '../../../components/lists/EntryCard';
 import type { Entry } from '../../../domain/records';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useStoreDispatch, useStoreSelector } from '../../../state/hooks';
 import { selectLedger } from '../../../state/selectors/book';
 import { spotlight } from '../../../state/slices/spotlight';

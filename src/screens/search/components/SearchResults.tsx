@@ -8,8 +8,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
-import { LongList } from '../../../components/lists/LongList';
-import { useBackToTop } from '../../../components/lists/useBackToTop';
+import { LongList, useBackToTop } from '../../../components/lists/LongList';
 import { AppText } from '../../../components/ui/AppText';
 import type { Entry } from '../../../domain/records';
 import { countOfEntries } from '../../../domain/wording';

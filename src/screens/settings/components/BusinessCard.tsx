@@ -5,9 +5,9 @@ import { LeaveGuard } from '../../../components/forms/LeaveGuard';
 import { useRecordForm } from '../../../components/forms/useRecordForm';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { showSuccess } from '../../../components/ui/toasts';
 import { checkSettings } from '../../../domain/formRules';
 import type { SettingsDraft } from '../../../domain/records';
+import { showSuccess } from '../../../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../../../state/hooks';
 import {
   selectBusinessName,

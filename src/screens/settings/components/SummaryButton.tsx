@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { usePdfSheet } from '../../../components/pdf/usePdfSheet';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import type { PrintJob } from '../../../documents/printJob';
 import { summaryDocument } from '../../../documents/summaryDocument';
 import { currentDay } from '../../../domain/days';
 import { buildSummary } from '../../../domain/summary';
+import { usePdfSheet } from '../../../hooks/usePdfSheet';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import {
   selectBusinessName,

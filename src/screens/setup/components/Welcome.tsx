@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsKeyboardOpen } from '../../../components/layout/keyboard';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { AppText } from '../../../components/ui/AppText';
 import { LeafMark } from '../../../components/ui/LeafMark';
+import { useIsKeyboardOpen } from '../../../hooks/keyboard';
 import { space } from '../../../theme/sizes';
 
 export function Welcome(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
-import { usePdfSheet } from '../../../components/pdf/usePdfSheet';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import type { PrintJob } from '../../../documents/printJob';
+import { useScaledBasis } from '../../../hooks/textSize';
+import { usePdfSheet } from '../../../hooks/usePdfSheet';
 
 export function PdfButtons({
   writePdf,

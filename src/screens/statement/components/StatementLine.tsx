@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
@@ -11,10 +10,11 @@ import {
   markAdvance,
   TYPE_LABELS,
 } from '../../../domain/wording';
+import { useScaledBasis } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
+import { useAppTheme } from '../../../theme/themes';
 import { TYPE_TONES, type Tone } from '../../../theme/tones';
-import { useAppTheme } from '../../../theme/useAppTheme';
 import { CardSlice } from './CardSlice';
 
 interface StatementLineProps {

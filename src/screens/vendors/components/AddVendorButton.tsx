@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme/sizes';
-import { useAppTheme } from '../../../theme/useAppTheme';
+import { useAppTheme } from '../../../theme/themes';
 
 export const ADD_BUTTON_SIZE = 56;
 

@@ -11,7 +11,7 @@ import { checkOpeningAmount } from '../../../domain/fieldRules';
 import type { VendorValues } from '../../../domain/formRules';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
-import { useAppTheme } from '../../../theme/useAppTheme';
+import { useAppTheme } from '../../../theme/themes';
 
 type Side = VendorValues['openingSide'];
 

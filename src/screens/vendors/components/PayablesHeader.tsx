@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
-import { useIsKeyboardOpen } from '../../../components/layout/keyboard';
 import { TitleBar } from '../../../components/layout/TitleBar';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
+import { useIsKeyboardOpen } from '../../../hooks/keyboard';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectBusinessName } from '../../../state/selectors/book';
 import { selectPayables } from '../../../state/selectors/vendors';

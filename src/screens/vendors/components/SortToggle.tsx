@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useIsCramped } from '../../../components/layout/useIsCramped';
 import { ToolButton } from '../../../components/lists/ToolButton';
 import type { VendorOrder } from '../../../domain/vendorList';
+import { useIsCramped } from '../../../hooks/textSize';
 
 interface SortToggleProps {
   order: VendorOrder;

@@ -1,19 +1,34 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenScreen } from '../../../app/navigation/useOpenScreen';
-import { useIsCramped } from '../../../components/layout/useIsCramped';
-import { useScaledBasis } from '../../../components/layout/useScaledBasis';
+import { Avatar } from 'react-native-paper';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { TappableCard } from '../../../components/lists/TappableCard';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
 import { formatDay } from '../../../domain/days';
+import { initialsOf } from '../../../domain/text';
 import type { VendorStanding } from '../../../domain/vendorList';
 import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { useIsCramped, useScaledBasis } from '../../../hooks/textSize';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
+import { textStyles } from '../../../theme/textStyles';
+import { useAppTheme } from '../../../theme/themes';
 import { balanceTone } from '../../../theme/tones';
-import { Initials } from './Initials';
+
+function Initials({ name }: { name: string }): ReactNode {
+  const { palette } = useAppTheme();
+  return (
+    <Avatar.Text
+      label={initialsOf(name)}
+      size={44}
+      color={palette.secondText}
+      labelStyle={textStyles.strong}
+      style={{ backgroundColor: palette.muted }}
+    />
+  );
+}
 
 export const VendorCard = memo(function VendorCardBody({
   standing,

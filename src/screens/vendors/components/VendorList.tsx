@@ -2,8 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
-import { LongList } from '../../../components/lists/LongList';
-import { useBackToTop } from '../../../components/lists/useBackToTop';
+import { LongList, useBackToTop } from '../../../components/lists/LongList';
 import {
   searchVendors,
   type VendorOrder,

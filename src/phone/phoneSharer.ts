@@ -1,6 +1,6 @@
 import Share from 'react-native-share';
+import type { Sharer, SheetPurpose } from '../services/sharer';
 import { keepCopy, prepareFolders, removeAllPdfs, stage } from './phoneFiles';
-import type { Sharer, SheetPurpose } from './sharer';
 
 // Android has no save-only sheet, so its title says which app to pick.
 const TITLES: Record<SheetPurpose, string> = {

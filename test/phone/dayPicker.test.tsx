@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PhoneDayPicker } from '../../src/services/dayPicking/PhoneDayPicker';
+import { PhoneDayPicker } from '../../src/phone/PhoneDayPicker';
 import { fakePhone } from '../fakes/fakePhone';
 import { storedBook } from '../support/builders';
 import { control, launch, tap } from '../support/user';

@@ -6,10 +6,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
-import type { Services } from '../../services/services';
-import { createAppStore } from '../../state/store';
-import { darkTheme, lightTheme } from '../../theme/themes';
-import { ServicesContext } from './servicesContext';
+import { ServicesContext } from '../hooks/useServices';
+import type { Services } from '../services/services';
+import { createAppStore } from '../state/store';
+import { darkTheme, lightTheme } from '../theme/themes';
 
 interface ProvidersProps {
   services: Services;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Day } from '../../domain/records';
+import type { Day } from '../domain/records';
 
 export interface DayPickerProps {
   title: string;

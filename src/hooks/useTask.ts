@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showError } from './toasts';
+import { showError } from '../services/toasts';
 
 interface Task {
   isBusy: boolean;

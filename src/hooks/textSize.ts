@@ -1,5 +1,5 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
-import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+import { MAX_TEXT_SCALE } from '../theme/textStyles';
 
 /**
  * The style of an item in a WrapRow that shares its line equally. It gets a line
@@ -12,4 +12,10 @@ export function useScaledBasis(width: number): ViewStyle {
     flexShrink: 1,
     flexBasis: width * Math.min(fontScale, MAX_TEXT_SCALE),
   };
+}
+
+/** Whether the text is so large for this phone that a screen should show only what it must. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 260;
 }

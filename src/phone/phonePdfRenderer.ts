@@ -1,8 +1,8 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { v4 as uuid } from 'uuid';
-import { PAPER } from '../../documents/paper';
-import type { PdfRenderer } from './pdfRenderer';
+import { PAPER } from '../documents/paper';
+import type { PdfRenderer } from '../services/pdfRenderer';
 
 // Android gives up by itself after 30 s, but iOS can hang for good.
 const TIMEOUT_MS = 45_000;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useServices } from '../../app/providers/servicesContext';
-import type { PrintJob } from '../../documents/printJob';
-import type { SheetPurpose } from '../../services/sharing/sharer';
-import { useStoreDispatch } from '../../state/hooks';
-import { makePdf } from '../../state/thunks/makePdf';
-import { showError } from '../ui/toasts';
-import { useTask } from '../ui/useTask';
+import type { PrintJob } from '../documents/printJob';
+import type { SheetPurpose } from '../services/sharer';
+import { showError } from '../services/toasts';
+import { useStoreDispatch } from '../state/hooks';
+import { makePdf } from '../state/thunks/makePdf';
+import { useServices } from './useServices';
+import { useTask } from './useTask';
 
 interface PdfSheet {
   /** What a file is being made for, if one is. */

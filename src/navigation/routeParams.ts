@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Period } from '../../domain/periods';
-import type { EntryType } from '../../domain/records';
+import type { Period } from '../domain/periods';
+import type { EntryType } from '../domain/records';
 
 export type RouteParams = {
   Setup: undefined;

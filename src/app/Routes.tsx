@@ -1,20 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { EntryFormScreen } from '../../screens/entry/EntryFormScreen';
-import { UnreadableBookScreen } from '../../screens/launch/UnreadableBookScreen';
-import { LedgerScreen } from '../../screens/ledger/LedgerScreen';
-import { SearchScreen } from '../../screens/search/SearchScreen';
-import { DeleteAllScreen } from '../../screens/settings/DeleteAllScreen';
-import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { SetupScreen } from '../../screens/setup/SetupScreen';
-import { StatementScreen } from '../../screens/statement/StatementScreen';
-import { VendorFormScreen } from '../../screens/vendors/VendorFormScreen';
-import { VendorsScreen } from '../../screens/vendors/VendorsScreen';
-import { useStoreSelector } from '../../state/hooks';
-import { navigationThemeOf } from '../../theme/themes';
-import { useAppTheme } from '../../theme/useAppTheme';
-import type { RouteParams } from './routeParams';
+import type { RouteParams } from '../navigation/routeParams';
+import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { UnreadableBookScreen } from '../screens/launch/UnreadableBookScreen';
+import { LedgerScreen } from '../screens/ledger/LedgerScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { DeleteAllScreen } from '../screens/settings/DeleteAllScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { StatementScreen } from '../screens/statement/StatementScreen';
+import { VendorFormScreen } from '../screens/vendors/VendorFormScreen';
+import { VendorsScreen } from '../screens/vendors/VendorsScreen';
+import { useStoreSelector } from '../state/hooks';
+import { navigationThemeOf, useAppTheme } from '../theme/themes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Services } from '../../services/services';
+import type { Services } from '../services/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 

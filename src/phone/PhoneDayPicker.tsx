@@ -3,12 +3,12 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Sheet } from '../../components/modals/Sheet';
-import { ActionButton } from '../../components/ui/ActionButton';
-import { showError } from '../../components/ui/toasts';
-import { dayOf, endOfDay, noonOf } from '../../domain/days';
-import { useAppTheme } from '../../theme/useAppTheme';
-import type { DayPickerProps } from './dayPicker';
+import { Sheet } from '../components/modals/Sheet';
+import { ActionButton } from '../components/ui/ActionButton';
+import { dayOf, endOfDay, noonOf } from '../domain/days';
+import type { DayPickerProps } from '../services/dayPicker';
+import { showError } from '../services/toasts';
+import { useAppTheme } from '../theme/themes';
 
 function AndroidDialog({ day, latestDay, onClose }: DayPickerProps): ReactNode {
   const open = useEffectEvent(() =>

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { phonePdfRenderer } from '../../src/services/pdf/phonePdfRenderer';
-import { phoneSharer } from '../../src/services/sharing/phoneSharer';
+import { phonePdfRenderer } from '../../src/phone/phonePdfRenderer';
+import { phoneSharer } from '../../src/phone/phoneSharer';
 import {
   device,
   fileLibrary,

@@ -1,0 +1,17 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Services } from '../services/services';
+import { PhoneDayPicker } from './PhoneDayPicker';
+import { phonePdfRenderer } from './phonePdfRenderer';
+import { phoneSharer } from './phoneSharer';
+
+export function createPhoneServices(): Services {
+  return {
+    // Unlike the library's default store, a named one writes atomically on both
+    // systems and has no 6 MB cap on Android.
+    storage: createAsyncStorage('dueleaf'),
+    pdfRenderer: phonePdfRenderer,
+    sharer: phoneSharer,
+    DayPicker: PhoneDayPicker,
+    locale: new Intl.NumberFormat().resolvedOptions().locale,
+  };
+}
