@@ -41,7 +41,8 @@ module.exports = {
     project('android', {
       testMatch: [
         '<rootDir>/test/**/*.android.test.tsx',
-        '<rootDir>/test/index.test.tsx',
+        '<rootDir>/test/phone/*.test.tsx',
+        '!**/*.ios.test.*',
       ],
     }),
   ],

@@ -1,19 +1,22 @@
-// The file, PDF and share libraries, with the habits that their source shows on each system.
+// The native libraries, with the habits that their source shows on each system.
 import { posix } from 'node:path';
 import { Platform } from 'react-native';
+import { createFakeStorage } from './fakeStorage';
 
 const FOLDER = Symbol('folder');
 
 /** `resetDevice` gives it the rest of its fields. */
 export const device = {
-  files: () =>
+  files: (pattern = /./) =>
     [...device.disk]
-      .filter(([, content]) => content !== FOLDER)
+      .filter(([path, content]) => content !== FOLDER && pattern.test(path))
       .map(([path]) => path),
 };
 
-export function resetDevice() {
+export function resetDevice(storedValues = {}) {
   Object.assign(device, {
+    storage: createFakeStorage(storedValues),
+    appleLocale: 'en_US',
     disk: new Map(
       ['/cache', '/tmp', '/documents', '/library'].map(path => [path, FOLDER]),
     ),
@@ -144,3 +147,11 @@ async function open({ url, failOnCancel = true, ...options }) {
 }
 
 export const shareLibrary = { open };
+
+export const storageLibrary = {
+  createAsyncStorage: name => ({ dueleaf: device.storage })[name],
+};
+
+export const settingsModule = {
+  default: { get: key => ({ AppleLocale: device.appleLocale })[key] },
+};

@@ -97,6 +97,12 @@ export async function addEntry(button, amount, saveButton = 'Save') {
   await tap(saveButton);
 }
 
+export async function deleteAllData() {
+  await tap('Settings', 'Delete all data');
+  await fill('Type DELETE to confirm', 'DELETE');
+  await tap('Delete all data');
+}
+
 /** The spoken names that match, from the top of the screen down. */
 export function spoken(pattern) {
   // A recycled row keeps its place in the tree and is moved by its cell's `top`.
