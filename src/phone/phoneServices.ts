@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
 import { PhoneDayPicker } from './PhoneDayPicker';
+import { phoneLocale } from './phoneLocale';
 import { phonePdfRenderer } from './phonePdfRenderer';
 import { phoneSharer } from './phoneSharer';
 
@@ -12,6 +13,6 @@ export function createPhoneServices(): Services {
     pdfRenderer: phonePdfRenderer,
     sharer: phoneSharer,
     DayPicker: PhoneDayPicker,
-    locale: new Intl.NumberFormat().resolvedOptions().locale,
+    locale: phoneLocale(),
   };
 }
