@@ -1,3 +1,4 @@
+import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import type { PdfRenderer } from '../../src/services/pdfRenderer';
 import type { Sharer } from '../../src/services/sharer';
 
@@ -5,6 +6,7 @@ import type { Sharer } from '../../src/services/sharer';
 const fileNames = new Map<string, string>();
 
 export const browserPdfRenderer: PdfRenderer = {
+  pageSetup: CHROMIUM_PAGE,
   async render(html) {
     const response = await fetch('/print', { method: 'PUT', body: html });
     if (!response.ok) {

@@ -2,7 +2,7 @@ import { formatDay } from '../domain/days';
 import type { Day } from '../domain/records';
 import type { Block } from './blocks';
 import { markup } from './markup';
-import { PAGE_HEIGHT } from './paper';
+import { PAGE_HEIGHT, type PageSetup } from './paper';
 import { FOOTER_HEIGHT, ROW_PADDING, stylesheet, TEXT } from './stylesheet';
 import {
   layOutTable,
@@ -14,6 +14,7 @@ import {
 } from './table';
 
 interface DocumentParts {
+  setup: PageSetup;
   title: string;
   madeOn: Day;
   firstHeading: Block[];
@@ -90,7 +91,7 @@ export function pagedDocument(parts: DocumentParts): string {
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
         <meta name="format-detection" content="telephone=no">
         <title>${parts.title}</title>
-        <style>${stylesheet}</style>
+        <style>${stylesheet(parts.setup)}</style>
       </head>
       <body>${sections}</body>
     </html>`.source;

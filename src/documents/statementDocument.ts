@@ -19,6 +19,7 @@ import {
   type Block,
 } from './blocks';
 import { pagedDocument } from './pagedDocument';
+import type { PageSetup } from './paper';
 import { safeForFileName, type PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
@@ -118,10 +119,12 @@ export function statementDocument(
   statement: Statement,
   money: MoneyFormat,
   today: Day,
+  setup: PageSetup,
 ): PrintJob {
   return {
     fileName: fileNameOf(statement),
     html: pagedDocument({
+      setup,
       title: TITLE,
       madeOn: today,
       firstHeading: firstHeading(statement, money),

@@ -1,6 +1,6 @@
 import { lightPalette as ink } from '../theme/palette';
-import { markup } from './markup';
-import { PAGE_HEIGHT, PAGE_WIDTH, PAPER } from './paper';
+import { markup, type Markup } from './markup';
+import { PAGE_HEIGHT, PAGE_WIDTH, PAPER, type PageSetup } from './paper';
 
 // Pages are cut by adding up these sizes, so the CSS is made from them too.
 // They are in pixels unless their name says otherwise.
@@ -28,8 +28,10 @@ function font({ size, line }: Font): string {
   return `font-size: ${size}px; line-height: ${line}px`;
 }
 
-export const stylesheet = markup`
-  @page { size: ${PAPER.widthPt}pt ${PAPER.heightPt}pt; margin: ${PAPER.marginPt}pt; }
+const PAGE_RULE = markup`@page { size: ${PAPER.widthPt}pt ${PAPER.heightPt}pt; margin: ${PAPER.marginPt}pt; }`;
+
+export const stylesheet = (setup: PageSetup): Markup => markup`
+  ${setup.hasMarginInCss ? PAGE_RULE : ''}
   * { box-sizing: border-box; margin: 0; }
   body {
     min-width: ${PAGE_WIDTH}px; margin: 0 1px; color: ${ink.text}; ${font(TEXT)};

@@ -6,6 +6,7 @@ import { tidy } from '../domain/text';
 import { countOfVendors, markAdvance } from '../domain/wording';
 import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
 import { pagedDocument } from './pagedDocument';
+import type { PageSetup } from './paper';
 import { safeForFileName, type PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
@@ -51,12 +52,14 @@ export function summaryDocument(
   summary: Summary,
   money: MoneyFormat,
   today: Day,
+  setup: PageSetup,
 ): PrintJob {
   const { businessName, lines, payableMinor, advancesMinor } = summary;
   const advances = money.withSymbol(advancesMinor);
   return {
     fileName: `Balances - ${safeForFileName(businessName)} - ${today}.pdf`,
     html: pagedDocument({
+      setup,
       title: TITLE,
       madeOn: today,
       firstHeading: [

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { PageSetup } from '../documents/paper';
 import type { PrintJob } from '../documents/printJob';
 import type { SheetPurpose } from '../services/sharer';
 import { showError } from '../services/toasts';
@@ -8,10 +9,12 @@ import { makePdf } from '../state/thunks/makePdf';
 import { useServices } from './useServices';
 import { useTask } from './useTask';
 
+export type WritePdf = (setup: PageSetup) => PrintJob;
+
 interface PdfSheet {
   /** What a file is being made for, if one is. */
   busyWith: SheetPurpose | null;
-  open: (purpose: SheetPurpose, write: () => PrintJob) => void;
+  open: (purpose: SheetPurpose, write: WritePdf) => void;
 }
 
 function nextFrame(): Promise<void> {
@@ -24,16 +27,18 @@ function nextFrame(): Promise<void> {
 export function usePdfSheet(): PdfSheet {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const { sharer } = useServices();
+  const { pdfRenderer, sharer } = useServices();
   const task = useTask('Could not make the PDF, try again');
   const [lastPurpose, setLastPurpose] = useState<SheetPurpose>('share');
 
-  function open(purpose: SheetPurpose, write: () => PrintJob): void {
+  function open(purpose: SheetPurpose, write: WritePdf): void {
     task.run(async () => {
       setLastPurpose(purpose);
       // Writing a long document holds up the screen, so the progress is drawn first.
       await nextFrame();
-      const path = await dispatch(makePdf(write(), purpose));
+      const path = await dispatch(
+        makePdf(write(pdfRenderer.pageSetup), purpose),
+      );
       // Someone who has left the screen no longer wants to send this file.
       if (path !== null && navigation.isFocused()) {
         // Not awaited: the sheet may never answer, and the button would stay busy.

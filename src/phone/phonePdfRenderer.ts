@@ -1,7 +1,8 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { v4 as uuid } from 'uuid';
-import { PAPER } from '../documents/paper';
+import { CHROMIUM_PAGE, PAPER, WEBKIT_PAGE } from '../documents/paper';
 import type { PdfRenderer } from '../services/pdfRenderer';
 
 // Android gives up by itself after 30 s, but iOS can hang for good.
@@ -35,4 +36,7 @@ function render(html: string): Promise<string> {
   });
 }
 
-export const phonePdfRenderer: PdfRenderer = { render };
+export const phonePdfRenderer: PdfRenderer = {
+  pageSetup: Platform.OS === 'ios' ? WEBKIT_PAGE : CHROMIUM_PAGE,
+  render,
+};

@@ -1,5 +1,6 @@
 import { getDocumentProxy } from 'unpdf';
 import { printToPdf } from '../../dev/server/chromium.mts';
+import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import { statementDocument } from '../../src/documents/statementDocument';
 import { summaryDocument } from '../../src/documents/summaryDocument';
 import { buildSummary } from '../../src/domain/summary';
@@ -18,7 +19,8 @@ const TODAY = '2027-01-07';
 const vendor = aVendor({ openingBalanceMinor: 500_00 });
 
 const statementHtml = (ledger, source) =>
-  statementDocument(aStatement(ledger, source), rupees, TODAY).html;
+  statementDocument(aStatement(ledger, source), rupees, TODAY, CHROMIUM_PAGE)
+    .html;
 const repeatTo = (text, length) =>
   [...text.repeat(length)].slice(0, length).join('');
 const numbered = (word, count) =>
@@ -230,7 +232,10 @@ for (const [count, payable] of [
     );
 
     const text = (
-      await print(browser, summaryDocument(summary, rupees, TODAY).html)
+      await print(
+        browser,
+        summaryDocument(summary, rupees, TODAY, CHROMIUM_PAGE).html,
+      )
     ).join(' ');
 
     expect(text.match(/Shop \d+/g) ?? []).toEqual(numbered('Shop', count));

@@ -1,3 +1,4 @@
+import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import { statementDocument } from '../../src/documents/statementDocument';
 import {
   aPayment,
@@ -11,7 +12,12 @@ import { pageText } from '../support/pageText';
 
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 const documentOf = (ledger, period = null) =>
-  statementDocument(aStatement(ledger, { period }), rupees, '2027-01-07');
+  statementDocument(
+    aStatement(ledger, { period }),
+    rupees,
+    '2027-01-07',
+    CHROMIUM_PAGE,
+  );
 
 test("a user's text never becomes markup, in any field", () => {
   const text = '<i>&"';
@@ -24,6 +30,7 @@ test("a user's text never becomes markup, in any field", () => {
     aStatement(ledger, { businessName: text }),
     rupees,
     '2027-01-07',
+    CHROMIUM_PAGE,
   );
 
   expect(html).not.toContain('<i>');

@@ -1,3 +1,4 @@
+import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import { createNextCall } from './nextCall';
 
 const RENDERED_PATH = '/tmp/rendered.pdf';
@@ -7,6 +8,7 @@ export function createFakeFiles() {
   const files = new Map();
 
   const pdfRenderer = {
+    pageSetup: CHROMIUM_PAGE,
     nextRender: createNextCall(),
     rendered: [],
     async render(html) {

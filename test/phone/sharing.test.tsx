@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { device, resetDevice } from '../fakes/nativeLibraries';
 import { aVendor } from '../support/builders';
 import { pageText } from '../support/pageText';
@@ -37,6 +38,16 @@ test.each([
   expect(device.sheets).toMatchObject([
     { name, type: 'application/pdf', saveToFiles: false },
   ]);
+});
+
+test('only Android takes its margin from the page itself', async () => {
+  await openStatement();
+
+  await tap('Share PDF');
+
+  expect(device.sheets[0].content.includes('@page')).toBe(
+    { android: true, ios: false }[Platform.OS],
+  );
 });
 
 test('sharing again leaves the file that another app may still be sending', async () => {

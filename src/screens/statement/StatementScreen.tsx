@@ -3,6 +3,7 @@ import { PeriodControl } from '../../components/forms/PeriodControl';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { BlankList } from '../../components/lists/BlankList';
+import type { PageSetup } from '../../documents/paper';
 import type { PrintJob } from '../../documents/printJob';
 import { statementDocument } from '../../documents/statementDocument';
 import { currentDay } from '../../domain/days';
@@ -43,12 +44,13 @@ function StatementPreview({
   const sentence = <WhoOwesWhom statement={statement} />;
 
   // The day is read again, as the preview may have stayed open overnight.
-  function writePdf(): PrintJob {
+  function writePdf(setup: PageSetup): PrintJob {
     const today = currentDay();
     return statementDocument(
       selectStatement(ledger, businessName, period, today),
       money,
       today,
+      setup,
     );
   }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import type { PageSetup } from '../../../documents/paper';
 import type { PrintJob } from '../../../documents/printJob';
 import { summaryDocument } from '../../../documents/summaryDocument';
 import { currentDay } from '../../../domain/days';
@@ -20,11 +21,12 @@ export function SummaryButton({ label }: { label: string }): ReactNode {
   const collator = useStoreSelector(selectCollator);
   const pdf = usePdfSheet();
 
-  function writePdf(): PrintJob {
+  function writePdf(setup: PageSetup): PrintJob {
     return summaryDocument(
       buildSummary(businessName, ledgers, collator),
       money,
       currentDay(),
+      setup,
     );
   }
 

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import type { PrintJob } from '../../../documents/printJob';
 import { useScaledBasis } from '../../../hooks/textSize';
-import { usePdfSheet } from '../../../hooks/usePdfSheet';
+import { usePdfSheet, type WritePdf } from '../../../hooks/usePdfSheet';
 
-export function PdfButtons({
-  writePdf,
-}: {
-  writePdf: () => PrintJob;
-}): ReactNode {
+export function PdfButtons({ writePdf }: { writePdf: WritePdf }): ReactNode {
   const pdf = usePdfSheet();
   const half = useScaledBasis(132);
   return (
