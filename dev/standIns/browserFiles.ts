@@ -34,6 +34,7 @@ export const browserSharer: Sharer = {
     link.download = fileNames.get(url) ?? '';
     link.click();
   },
+  remove: async url => URL.revokeObjectURL(url),
   prepareFolders: forgetFiles,
   removeAllPdfs: forgetFiles,
 };

@@ -24,7 +24,7 @@ function nextFrame(): Promise<void> {
 }
 
 /** Makes a PDF and opens the system's share sheet on it. */
-export function usePdfSheet(): PdfSheet {
+export function usePdfSheet(adviceIfTooSlow: string): PdfSheet {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const { pdfRenderer, sharer } = useServices();
@@ -36,14 +36,18 @@ export function usePdfSheet(): PdfSheet {
       setLastPurpose(purpose);
       // Writing a long document holds up the screen, so the progress is drawn first.
       await nextFrame();
-      const path = await dispatch(
+      const pdf = await dispatch(
         makePdf(write(pdfRenderer.pageSetup), purpose),
       );
+      if (pdf === 'tookTooLong') {
+        showError(`Making the PDF took too long. ${adviceIfTooSlow}`);
+        return;
+      }
       // Someone who has left the screen no longer wants to send this file.
-      if (path !== null && navigation.isFocused()) {
+      if (pdf !== 'bookDeleted' && navigation.isFocused()) {
         // Not awaited: the sheet may never answer, and the button would stay busy.
         sharer
-          .openSheet(path, purpose)
+          .openSheet(pdf.path, purpose)
           .catch(() => showError('Could not share the PDF, try again'));
       }
     });

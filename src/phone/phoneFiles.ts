@@ -41,7 +41,7 @@ export async function keepCopy(
   await copyFile(stagedPath, path);
 }
 
-async function remove(path: string): Promise<void> {
+export async function remove(path: string): Promise<void> {
   if (!(await exists(path))) {
     return;
   }

@@ -1,6 +1,12 @@
 import Share from 'react-native-share';
 import type { Sharer, SheetPurpose } from '../services/sharer';
-import { keepCopy, prepareFolders, removeAllPdfs, stage } from './phoneFiles';
+import {
+  keepCopy,
+  prepareFolders,
+  remove,
+  removeAllPdfs,
+  stage,
+} from './phoneFiles';
 
 // Android has no save-only sheet, so its title says which app to pick.
 const TITLES: Record<SheetPurpose, string> = {
@@ -41,6 +47,7 @@ export const phoneSharer: Sharer = {
   stage,
   keepCopy,
   openSheet,
+  remove,
   prepareFolders,
   removeAllPdfs,
 };

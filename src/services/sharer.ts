@@ -8,6 +8,7 @@ export interface Sharer {
   keepCopy(stagedPath: string, fileName: string): Promise<void>;
   /** Rejects on a failure and not on a cancel. It may never settle. */
   openSheet(stagedPath: string, purpose: SheetPurpose): Promise<void>;
+  remove(path: string): Promise<void>;
   /** For launch: keeps the folders out of cloud backups and clears old working files. */
   prepareFolders(): Promise<void>;
   /** Removes every PDF in the app's folders, and rejects if one remains. */

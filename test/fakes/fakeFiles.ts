@@ -36,6 +36,9 @@ export function createFakeFiles() {
       sharer.sheets.push({ path, purpose });
       await sharer.nextSheet.happen();
     },
+    async remove(path) {
+      files.delete(path);
+    },
     async prepareFolders() {
       await sharer.nextFileWork.happen();
       [...files.keys()]

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { manyPurchases, springLedger } from '../support/builders';
 import {
   control,
+  deleteAllData,
   doubleTap,
   fill,
   openLedger,
@@ -185,5 +186,49 @@ describe('the PDF', () => {
     await restart(phone);
 
     expect([...phone.files.keys()]).toEqual([`/documents/${FILE}`]);
+  });
+});
+
+describe('a print that hangs', () => {
+  async function hangForHalfAMinute() {
+    const phone = await openStatement();
+    const finishRender = phone.pdfRenderer.nextRender.hold();
+    await tap('Share PDF');
+    await wait(30_000);
+    return { ...phone, finishRender };
+  }
+
+  test('ends with the advice to try a shorter period', async () => {
+    await hangForHalfAMinute();
+
+    expect(
+      screen.getByText('Making the PDF took too long. Try a shorter period.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not block the next PDF', async () => {
+    const { sharer } = await hangForHalfAMinute();
+
+    await tap('Share PDF');
+
+    expect(sharer.sheets).toHaveLength(1);
+  });
+
+  test('does not block "Delete all data"', async () => {
+    const { storage } = await hangForHalfAMinute();
+    await tap('Back', 'Back');
+
+    await deleteAllData();
+
+    expect(storage.values.size).toBe(0);
+  });
+
+  test('leaves no file if it ends after all', async () => {
+    const { files, finishRender } = await hangForHalfAMinute();
+
+    finishRender();
+    await wait();
+
+    expect([...files.keys()].filter(path => path.endsWith('.pdf'))).toEqual([]);
   });
 });

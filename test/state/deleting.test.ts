@@ -31,9 +31,9 @@ test('a PDF that was under way is neither kept nor offered', async () => {
   const work = [dispatch(makePdf(A_PDF, 'save')), dispatch(deleteAllData())];
   await jest.advanceTimersByTimeAsync(1000);
   finishRender();
-  const [pathToShare] = await Promise.all(work);
+  const [outcome] = await Promise.all(work);
 
-  expect(pathToShare).toBeNull();
+  expect(outcome).toBe('bookDeleted');
   expect(files.size).toBe(0);
 });
 

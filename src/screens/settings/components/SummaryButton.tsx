@@ -19,7 +19,7 @@ export function SummaryButton({ label }: { label: string }): ReactNode {
   const businessName = useStoreSelector(selectBusinessName);
   const ledgers = useStoreSelector(selectLedgers);
   const collator = useStoreSelector(selectCollator);
-  const pdf = usePdfSheet();
+  const pdf = usePdfSheet('Try again.');
 
   function writePdf(setup: PageSetup): PrintJob {
     return summaryDocument(

@@ -5,7 +5,7 @@ import { useScaledBasis } from '../../../hooks/textSize';
 import { usePdfSheet, type WritePdf } from '../../../hooks/usePdfSheet';
 
 export function PdfButtons({ writePdf }: { writePdf: WritePdf }): ReactNode {
-  const pdf = usePdfSheet();
+  const pdf = usePdfSheet('Try a shorter period.');
   const half = useScaledBasis(132);
   return (
     <WrapRow of="blocks">
