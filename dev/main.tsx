@@ -13,6 +13,7 @@ const services: Services = {
   pdfRenderer: browserPdfRenderer,
   sharer: browserSharer,
   DayPicker: BrowserDayPicker,
+  keepOutOfCloudBackups: () => Promise.resolve(),
   locale: new Intl.NumberFormat().resolvedOptions().locale,
 };
 

@@ -22,6 +22,7 @@ async function forgetFiles(): Promise<void> {
 }
 
 export const browserSharer: Sharer = {
+  publicFolderName: () => null,
   async stage(url, fileName) {
     fileNames.set(url, fileName);
     return url;
@@ -35,6 +36,6 @@ export const browserSharer: Sharer = {
     link.click();
   },
   remove: async url => URL.revokeObjectURL(url),
-  prepareFolders: forgetFiles,
-  removeAllPdfs: forgetFiles,
+  removeWorkingFiles: forgetFiles,
+  removeSavedPdfs: () => Promise.resolve(),
 };

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { showError } from '../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../state/hooks';
-import { openBook, prepareFolders } from '../state/thunks/launch';
+import { openBook, tidyFiles } from '../state/thunks/launch';
 
 /** Does the work of a launch, and shows the app's mark until the book is read. */
 export function Launcher({ children }: { children: ReactNode }): ReactNode {
@@ -11,7 +11,7 @@ export function Launcher({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     dispatch(openBook());
-    dispatch(prepareFolders()).catch(() =>
+    dispatch(tidyFiles()).catch(() =>
       showError("Could not tidy the app's files. Is the phone full?"),
     );
   }, [dispatch]);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PageSetup } from '../documents/paper';
 import type { PrintJob } from '../documents/printJob';
 import type { SheetPurpose } from '../services/sharer';
-import { showError } from '../services/toasts';
+import { showError, showSuccess } from '../services/toasts';
 import { useStoreDispatch } from '../state/hooks';
 import { makePdf } from '../state/thunks/makePdf';
 import { useServices } from './useServices';
@@ -31,6 +31,20 @@ export function usePdfSheet(adviceIfTooSlow: string): PdfSheet {
   const task = useTask('Could not make the PDF, try again');
   const [lastPurpose, setLastPurpose] = useState<SheetPurpose>('share');
 
+  function offer(path: string, purpose: SheetPurpose): void {
+    const folder = sharer.publicFolderName();
+    if (purpose === 'save' && folder) {
+      showSuccess(`Saved in ${folder}`);
+    }
+    // Someone who has left the screen no longer wants to send this file.
+    if (navigation.isFocused()) {
+      // Not awaited: the sheet may never answer, and the button would stay busy.
+      sharer
+        .openSheet(path, purpose)
+        .catch(() => showError('Could not share the PDF, try again'));
+    }
+  }
+
   function open(purpose: SheetPurpose, write: WritePdf): void {
     task.run(async () => {
       setLastPurpose(purpose);
@@ -41,14 +55,8 @@ export function usePdfSheet(adviceIfTooSlow: string): PdfSheet {
       );
       if (pdf === 'tookTooLong') {
         showError(`Making the PDF took too long. ${adviceIfTooSlow}`);
-        return;
-      }
-      // Someone who has left the screen no longer wants to send this file.
-      if (pdf !== 'bookDeleted' && navigation.isFocused()) {
-        // Not awaited: the sheet may never answer, and the button would stay busy.
-        sharer
-          .openSheet(pdf.path, purpose)
-          .catch(() => showError('Could not share the PDF, try again'));
+      } else if (pdf !== 'bookDeleted') {
+        offer(pdf.path, purpose);
       }
     });
   }

@@ -1,6 +1,5 @@
 import {
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   exists,
   LibraryDirectoryPath,
@@ -28,19 +27,6 @@ export async function stage(
   return stagedPath;
 }
 
-/** An earlier copy of the same name stays, and the new one gets "(2)". */
-export async function keepCopy(
-  stagedPath: string,
-  fileName: string,
-): Promise<void> {
-  const stem = `${DocumentDirectoryPath}/${fileName.replace(/\.pdf$/, '')}`;
-  let path = `${stem}.pdf`;
-  for (let copy = 2; await exists(path); copy++) {
-    path = `${stem} (${copy}).pdf`;
-  }
-  await copyFile(stagedPath, path);
-}
-
 export async function remove(path: string): Promise<void> {
   if (!(await exists(path))) {
     return;
@@ -52,11 +38,11 @@ export async function remove(path: string): Promise<void> {
   }
 }
 
-function isPdf({ name }: { name: string }): boolean {
+export function isPdf({ name }: { name: string }): boolean {
   return name.toLowerCase().endsWith('.pdf');
 }
 
-async function removeWorkingFiles(): Promise<void> {
+export async function removeWorkingFiles(): Promise<void> {
   await remove(STAGING_FOLDER);
   const temporaryFiles = await readDir(TemporaryDirectoryPath);
   for (const leftover of temporaryFiles.filter(isPdf)) {
@@ -64,28 +50,11 @@ async function removeWorkingFiles(): Promise<void> {
   }
 }
 
-/** Looks in subfolders too: the Files app on iOS lets people make their own. */
-async function removeKeptCopies(folder: string): Promise<void> {
-  for (const item of await readDir(folder)) {
-    if (item.isDirectory()) {
-      await removeKeptCopies(item.path);
-    } else if (isPdf(item)) {
-      await remove(item.path);
-    }
-  }
-}
-
-export async function prepareFolders(): Promise<void> {
+export async function keepOutOfCloudBackups(): Promise<void> {
   // Android's backups are turned off in its manifest.
   if (Platform.OS === 'ios') {
     const noBackup = { NSURLIsExcludedFromBackupKey: true };
     await mkdir(`${LibraryDirectoryPath}/Application Support`, noBackup);
     await mkdir(DocumentDirectoryPath, noBackup);
   }
-  await removeWorkingFiles();
-}
-
-export async function removeAllPdfs(): Promise<void> {
-  await removeWorkingFiles();
-  await removeKeptCopies(DocumentDirectoryPath);
 }

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
 import { PhoneDayPicker } from './PhoneDayPicker';
+import { keepOutOfCloudBackups } from './phoneFiles';
 import { phoneLocale } from './phoneLocale';
 import { phonePdfRenderer } from './phonePdfRenderer';
 import { phoneSharer } from './phoneSharer';
@@ -13,6 +14,7 @@ export function createPhoneServices(): Services {
     pdfRenderer: phonePdfRenderer,
     sharer: phoneSharer,
     DayPicker: PhoneDayPicker,
+    keepOutOfCloudBackups,
     locale: phoneLocale(),
   };
 }

@@ -1,12 +1,7 @@
 import Share from 'react-native-share';
 import type { Sharer, SheetPurpose } from '../services/sharer';
-import {
-  keepCopy,
-  prepareFolders,
-  remove,
-  removeAllPdfs,
-  stage,
-} from './phoneFiles';
+import { remove, removeWorkingFiles, stage } from './phoneFiles';
+import { keepCopy, publicFolderName, removeSavedPdfs } from './savedPdfs';
 
 // Android has no save-only sheet, so its title says which app to pick.
 const TITLES: Record<SheetPurpose, string> = {
@@ -44,10 +39,11 @@ async function openSheet(
 }
 
 export const phoneSharer: Sharer = {
+  publicFolderName,
   stage,
   keepCopy,
   openSheet,
   remove,
-  prepareFolders,
-  removeAllPdfs,
+  removeWorkingFiles,
+  removeSavedPdfs,
 };

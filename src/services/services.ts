@@ -9,6 +9,8 @@ export interface Services {
   pdfRenderer: PdfRenderer;
   sharer: Sharer;
   DayPicker: DayPicker;
+  /** Keeps the book and the app's files out of the phone's cloud backups. */
+  keepOutOfCloudBackups: () => Promise<void>;
   /** A language tag such as "en-IN", for amounts and name order. */
   locale: string;
 }

@@ -12,7 +12,7 @@ import { book } from './slices/book';
 import { spotlight } from './slices/spotlight';
 import { createBookStorage, type BookStorage } from './storage/bookStorage';
 
-interface ThunkTools extends Pick<Services, 'pdfRenderer' | 'sharer'> {
+interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
   bookStorage: BookStorage;
   // Two queues, so that a slow PDF never holds up a save.
   storageQueue: Queue;
@@ -36,13 +36,11 @@ export type Thunk<Result = void> = ThunkAction<
 
 export function createAppStore({
   storage,
-  pdfRenderer,
-  sharer,
   locale,
-}: Omit<Services, 'DayPicker'>): AppStore {
+  ...services
+}: Services): AppStore {
   const tools: ThunkTools = {
-    pdfRenderer,
-    sharer,
+    ...services,
     bookStorage: createBookStorage(storage),
     storageQueue: createQueue(),
     fileQueue: createQueue(),

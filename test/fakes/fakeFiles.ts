@@ -6,6 +6,10 @@ const RENDERED_PATH = '/tmp/rendered.pdf';
 /** A PdfRenderer and a Sharer over one Map from a file's path to its HTML. */
 export function createFakeFiles() {
   const files = new Map();
+  const removeEvery = pattern =>
+    [...files.keys()]
+      .filter(path => pattern.test(path))
+      .forEach(path => files.delete(path));
 
   const pdfRenderer = {
     pageSetup: CHROMIUM_PAGE,
@@ -23,6 +27,7 @@ export function createFakeFiles() {
     nextFileWork: createNextCall(),
     nextSheet: createNextCall(),
     sheets: [],
+    publicFolderName: () => null,
     async stage(renderedPath, fileName) {
       await sharer.nextFileWork.happen();
       files.set(`/cache/${fileName}`, files.get(renderedPath));
@@ -39,15 +44,13 @@ export function createFakeFiles() {
     async remove(path) {
       files.delete(path);
     },
-    async prepareFolders() {
+    async removeWorkingFiles() {
       await sharer.nextFileWork.happen();
-      [...files.keys()]
-        .filter(path => !path.startsWith('/documents/'))
-        .forEach(path => files.delete(path));
+      removeEvery(/^\/(tmp|cache)\//);
     },
-    async removeAllPdfs() {
+    async removeSavedPdfs() {
       await sharer.nextFileWork.happen();
-      files.clear();
+      removeEvery(/^\/documents\//);
     },
   };
 

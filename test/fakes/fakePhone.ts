@@ -8,6 +8,7 @@ export function fakePhone(storedValues = {}, locale = 'en-IN') {
     ...createFakeFiles(),
     storage: createFakeStorage(storedValues),
     DayPicker: FakeDayPicker,
+    keepOutOfCloudBackups: async () => {},
     locale,
   };
 }

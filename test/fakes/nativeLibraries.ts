@@ -21,6 +21,8 @@ export function resetDevice(storedValues = {}) {
       ['/cache', '/tmp', '/documents', '/library'].map(path => [path, FOLDER]),
     ),
     undeletable: new Set(),
+    /** Files of an earlier install, which Android neither shows nor lets us replace. */
+    foreign: new Set(),
     outOfBackup: [],
     sheets: [],
     isFull: false,
@@ -43,6 +45,7 @@ export const fileLibrary = {
   __esModule: true,
   CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/documents',
+  ExternalStorageDirectoryPath: '/sdcard',
   get TemporaryDirectoryPath() {
     return isIos() ? '/tmp/' : '/cache';
   },
@@ -61,8 +64,12 @@ export const fileLibrary = {
   async copyFile(from, to) {
     mustExist(from);
     mustExist(posix.dirname(to));
+    if (device.isFull && !isIos()) {
+      device.disk.set(to, '');
+    }
     if (
       device.isFull ||
+      device.foreign.has(to) ||
       (isIos() && device.disk.has(to)) ||
       Buffer.byteLength(posix.basename(to)) > 255
     ) {

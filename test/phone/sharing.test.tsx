@@ -96,7 +96,7 @@ test('saving twice keeps both copies', async () => {
   await tap('Save PDF', 'Save PDF');
 
   expect(
-    device.files(/documents/i).map(path => path.split('/').at(-1)),
+    device.files(/documents.*\.pdf$/i).map(path => path.split('/').at(-1)),
   ).toEqual([
     'Statement - Metro Supplies - to 2027-01-07.pdf',
     'Statement - Metro Supplies - to 2027-01-07 (2).pdf',

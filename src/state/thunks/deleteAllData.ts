@@ -13,7 +13,8 @@ export function deleteAllData(): Thunk {
   ) => {
     dispatch(book.actions.deletingStarted());
     try {
-      await fileQueue(() => sharer.removeAllPdfs());
+      await fileQueue(sharer.removeWorkingFiles);
+      await fileQueue(sharer.removeSavedPdfs);
       await storageQueue(bookStorage.clear);
     } catch (error) {
       dispatch(book.actions.deletingFailed());

@@ -16,7 +16,10 @@ export function openBook(): Thunk {
   };
 }
 
-export function prepareFolders(): Thunk {
-  return (_dispatch, _getState, { sharer, fileQueue }) =>
-    fileQueue(() => sharer.prepareFolders());
+export function tidyFiles(): Thunk {
+  return (_dispatch, _getState, { keepOutOfCloudBackups, sharer, fileQueue }) =>
+    fileQueue(async () => {
+      await keepOutOfCloudBackups();
+      await sharer.removeWorkingFiles();
+    });
 }

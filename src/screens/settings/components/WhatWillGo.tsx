@@ -3,6 +3,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
 import { countOfEntries, countOfVendors } from '../../../domain/wording';
+import { useServices } from '../../../hooks/useServices';
 import { useStoreSelector } from '../../../state/hooks';
 import {
   selectEntryCount,
@@ -15,6 +16,7 @@ export function WhatWillGo(): ReactNode {
   const isReadable = useStoreSelector(state => state.book.status === 'open');
   const vendors = countOfVendors(useStoreSelector(selectVendorCount));
   const entries = countOfEntries(useStoreSelector(selectEntryCount));
+  const publicFolder = useServices().sharer.publicFolderName();
 
   const message = (
     <>
@@ -24,6 +26,8 @@ export function WhatWillGo(): ReactNode {
       </AppText>{' '}
       and the PDFs kept in this app will be removed. Copies you sent or saved
       elsewhere remain.
+      {publicFolder &&
+        ` So do PDFs that an earlier install of Dueleaf left in ${publicFolder}.`}
     </>
   );
 
