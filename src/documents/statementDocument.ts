@@ -1,7 +1,7 @@
 import type { LedgerRow } from '../domain/balances';
 import { formatDay } from '../domain/days';
 import type { MoneyFormat } from '../domain/money';
-import type { Day } from '../domain/records';
+import { ENTRY_TYPES, type Day } from '../domain/records';
 import {
   closingSentence,
   describeCoverage,
@@ -9,7 +9,7 @@ import {
   type Statement,
 } from '../domain/statement';
 import { tidy } from '../domain/text';
-import { markAdvance, TYPE_LABELS } from '../domain/wording';
+import { markAdvance, TOTAL_LABELS, TYPE_LABELS } from '../domain/wording';
 import {
   closingLine,
   facts,
@@ -29,8 +29,10 @@ const COLUMNS: Column[] = [
   { head: 'Date', kind: 'date' },
   { head: 'Details', kind: 'mainText' },
   { head: 'Reference', kind: 'sideText' },
-  { head: 'Purchase', kind: 'figure' },
-  { head: 'Payment', kind: 'figure' },
+  ...ENTRY_TYPES.map((type): Column => ({
+    head: TYPE_LABELS[type],
+    kind: 'figure',
+  })),
   { head: 'Balance', kind: 'figure' },
 ];
 
@@ -45,8 +47,7 @@ function entryRow(
       formatDay(entry.date),
       tidy(entry.note ?? TYPE_LABELS[entry.type]),
       tidy(entry.reference ?? ''),
-      entry.type === 'purchase' ? amount : '',
-      entry.type === 'payment' ? amount : '',
+      ...ENTRY_TYPES.map(type => (entry.type === type ? amount : '')),
       markAdvance(runningBalanceMinor, money.plain),
     ],
   };
@@ -55,8 +56,7 @@ function entryRow(
 function tableRows(statement: Statement, money: MoneyFormat): Row[] {
   const from = statement.period ? formatDay(statement.period.from) : '';
   const opening = markAdvance(statement.openingMinor, money.plain);
-  const purchases = money.plain(statement.purchasesMinor);
-  const payments = money.plain(statement.paymentsMinor);
+  const totals = ENTRY_TYPES.map(type => money.plain(statement.totals[type]));
   const closing = markAdvance(statement.closingMinor, money.plain);
   const entries: Row[] =
     statement.rows.length > 0
@@ -66,7 +66,7 @@ function tableRows(statement: Statement, money: MoneyFormat): Row[] {
   return [
     { kind: 'carried', cells: [from, 'Opening balance', '', '', '', opening] },
     ...entries,
-    { kind: 'total', cells: ['', 'Total', '', purchases, payments, closing] },
+    { kind: 'total', cells: ['', 'Total', '', ...totals, closing] },
   ];
 }
 
@@ -99,8 +99,10 @@ function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
         label: 'Opening balance',
         value: markAdvance(statement.openingMinor, withSymbol),
       },
-      { label: 'Purchases', value: withSymbol(statement.purchasesMinor) },
-      { label: 'Payments', value: withSymbol(statement.paymentsMinor) },
+      ...ENTRY_TYPES.map(type => ({
+        label: TOTAL_LABELS[type],
+        value: withSymbol(statement.totals[type]),
+      })),
       {
         label: 'Closing balance',
         value: markAdvance(statement.closingMinor, withSymbol),

@@ -1,9 +1,9 @@
 import { formatDay } from '../domain/days';
 import type { MoneyFormat } from '../domain/money';
-import type { Day } from '../domain/records';
+import { ENTRY_TYPES, type Day } from '../domain/records';
 import type { Summary, SummaryLine } from '../domain/summary';
 import { tidy } from '../domain/text';
-import { countOfVendors, markAdvance } from '../domain/wording';
+import { countOfVendors, markAdvance, TOTAL_LABELS } from '../domain/wording';
 import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
 import { pagedDocument } from './pagedDocument';
 import type { PageSetup } from './paper';
@@ -16,8 +16,10 @@ const COLUMNS: Column[] = [
   { head: 'Vendor', kind: 'mainText' },
   { head: 'Phone', kind: 'sideText' },
   { head: 'Opening', kind: 'figure' },
-  { head: 'Purchases', kind: 'figure' },
-  { head: 'Payments', kind: 'figure' },
+  ...ENTRY_TYPES.map((type): Column => ({
+    head: TOTAL_LABELS[type],
+    kind: 'figure',
+  })),
   { head: 'Balance', kind: 'figure' },
 ];
 
@@ -28,8 +30,7 @@ function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
       line.vendor.name,
       tidy(line.vendor.phone ?? ''),
       markAdvance(line.vendor.openingBalanceMinor, money.plain),
-      money.plain(line.purchasesMinor),
-      money.plain(line.paymentsMinor),
+      ...ENTRY_TYPES.map(type => money.plain(line.totals[type])),
       markAdvance(line.balanceMinor, money.plain),
     ],
   };

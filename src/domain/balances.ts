@@ -1,5 +1,5 @@
 import { oldestFirst } from './entryOrder';
-import type { Entry, Ledger } from './records';
+import type { Entry, EntryType, Ledger } from './records';
 
 /** An entry with the vendor's balance just after it. */
 export interface LedgerRow {
@@ -7,19 +7,17 @@ export interface LedgerRow {
   runningBalanceMinor: number;
 }
 
-export interface Totals {
-  purchasesMinor: number;
-  paymentsMinor: number;
-}
+/** The sum of each type's entries, in hundredths. */
+export type Totals = Record<EntryType, number>;
 
 /** A purchase adds to what is owed, and a payment takes from it. */
+const SIGNS: Record<EntryType, 1 | -1> = { purchase: 1, payment: -1 };
+
 export function balanceAfter(
   balanceMinor: number,
   entry: Pick<Entry, 'type' | 'amountMinor'>,
 ): number {
-  return entry.type === 'purchase'
-    ? balanceMinor + entry.amountMinor
-    : balanceMinor - entry.amountMinor;
+  return balanceMinor + SIGNS[entry.type] * entry.amountMinor;
 }
 
 export function balanceOf({ vendor, entries }: Ledger): number {
@@ -38,16 +36,11 @@ export function balanceWithout(
 }
 
 export function totalsOf(entries: Entry[]): Totals {
-  let purchasesMinor = 0;
-  let paymentsMinor = 0;
-  for (const entry of entries) {
-    if (entry.type === 'purchase') {
-      purchasesMinor += entry.amountMinor;
-    } else {
-      paymentsMinor += entry.amountMinor;
-    }
+  const totals: Totals = { purchase: 0, payment: 0 };
+  for (const { type, amountMinor } of entries) {
+    totals[type] += amountMinor;
   }
-  return { purchasesMinor, paymentsMinor };
+  return totals;
 }
 
 /** Every row of a ledger, oldest first. */

@@ -9,7 +9,8 @@ export interface LedgerFilter {
 }
 
 /** The rows that a ledger lists, newest first, and their totals. */
-export interface LedgerListing extends Totals {
+export interface LedgerListing {
+  totals: Totals;
   rows: LedgerRow[];
   isWholeLedger: boolean;
 }
@@ -38,7 +39,7 @@ export function listRows(
     )
     .reverse();
   return {
-    ...totalsOf(rows.map(row => row.entry)),
+    totals: totalsOf(rows.map(row => row.entry)),
     rows,
     isWholeLedger: countFilters(filter) === 0 && found === null,
   };

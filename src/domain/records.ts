@@ -21,7 +21,8 @@ export interface Vendor {
   lastEntryAt: Day | null;
 }
 
-export type EntryType = 'purchase' | 'payment';
+export const ENTRY_TYPES = ['purchase', 'payment'] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
 
 export interface Entry {
   id: string;

@@ -8,7 +8,8 @@ import { isolate } from './text';
 import type { AmountSentence } from './wording';
 
 /** The figures that both the preview and the PDF show. */
-export interface Statement extends Totals {
+export interface Statement {
+  totals: Totals;
   businessName: string;
   // The vendor's note is private, so a statement never holds the whole record.
   vendorName: string;
@@ -48,7 +49,7 @@ export function buildStatement(source: StatementSource): Statement {
     earlier.at(-1)?.runningBalanceMinor ?? vendor.openingBalanceMinor;
 
   return {
-    ...totalsOf(rows.map(row => row.entry)),
+    totals: totalsOf(rows.map(row => row.entry)),
     businessName,
     vendorName: vendor.name,
     vendorPhone: vendor.phone,

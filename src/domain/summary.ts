@@ -2,7 +2,8 @@ import { balanceOf, totalsOf, type Totals } from './balances';
 import type { Ledgers, Vendor } from './records';
 import { payablesOf, sortByName, type Payables } from './vendorList';
 
-export interface SummaryLine extends Totals {
+export interface SummaryLine {
+  totals: Totals;
   vendor: Vendor;
   balanceMinor: number;
 }
@@ -19,7 +20,7 @@ export function buildSummary(
   collator: Intl.Collator,
 ): Summary {
   const lines = sortByName(Object.values(ledgers), collator).map(ledger => ({
-    ...totalsOf(ledger.entries),
+    totals: totalsOf(ledger.entries),
     vendor: ledger.vendor,
     balanceMinor: balanceOf(ledger),
   }));

@@ -1,6 +1,11 @@
 import { formatDay } from './days';
 import type { MoneyFormat } from './money';
-import type { Entry, EntryDraft, EntryType } from './records';
+import {
+  ENTRY_TYPES,
+  type Entry,
+  type EntryDraft,
+  type EntryType,
+} from './records';
 import { isolate, tidy } from './text';
 
 /** A sentence in three parts, so that its amount can be set in bold. */
@@ -15,10 +20,15 @@ export const TYPE_LABELS: Record<EntryType, string> = {
   payment: 'Payment',
 };
 
-export const TYPE_CHOICES: { value: EntryType; label: string }[] = [
-  { value: 'purchase', label: TYPE_LABELS.purchase },
-  { value: 'payment', label: TYPE_LABELS.payment },
-];
+export const TOTAL_LABELS: Record<EntryType, string> = {
+  purchase: 'Purchases',
+  payment: 'Payments',
+};
+
+export const TYPE_CHOICES = ENTRY_TYPES.map(value => ({
+  value,
+  label: TYPE_LABELS[value],
+}));
 
 /** Counts stand inside English sentences, so they are written in English. */
 export function formatCount(count: number): string {

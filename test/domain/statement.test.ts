@@ -20,8 +20,7 @@ test.each([
     '2026-03-31',
     {
       openingMinor: 1_500_00,
-      purchasesMinor: 200_00,
-      paymentsMinor: 400_00,
+      totals: { purchase: 200_00, payment: 400_00 },
       closingMinor: 1_300_00,
     },
   ],
@@ -101,7 +100,7 @@ test("for any split date, one period's closing balance opens the next", () => {
         });
 
         expect(first.closingMinor).toBe(
-          openingBalanceMinor + first.purchasesMinor - first.paymentsMinor,
+          openingBalanceMinor + first.totals.purchase - first.totals.payment,
         );
         expect(second.openingMinor).toBe(first.closingMinor);
       },

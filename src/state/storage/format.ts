@@ -1,4 +1,9 @@
-import type { Entry, Settings, Vendor } from '../../domain/records';
+import {
+  ENTRY_TYPES,
+  type Entry,
+  type Settings,
+  type Vendor,
+} from '../../domain/records';
 import type { Pages } from './pages';
 
 export const SCHEMA_VERSION = 1;
@@ -19,6 +24,8 @@ export const NOTHING_STORED: StoredBook = {
 
 // These guards check fields and types only, never a form's rules. They are
 // plain functions because a schema library would triple the launch time.
+
+const KNOWN_TYPES = new Set<unknown>(ENTRY_TYPES);
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
@@ -66,7 +73,7 @@ export function isEntry(value: unknown): value is Entry {
     isObject(value) &&
     typeof value.id === 'string' &&
     typeof value.vendorId === 'string' &&
-    (value.type === 'purchase' || value.type === 'payment') &&
+    KNOWN_TYPES.has(value.type) &&
     typeof value.amountMinor === 'number' &&
     Number.isSafeInteger(value.amountMinor) &&
     value.amountMinor > 0 &&

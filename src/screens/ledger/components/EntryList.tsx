@@ -63,7 +63,7 @@ export function EntryList({
       initialScrollIndex={startIndex}
       ListHeaderComponent={
         <ListTools
-          totals={listing}
+          totals={listing.totals}
           query={query}
           onQueryChange={setQuery}
           filter={filter}

@@ -4,8 +4,11 @@ import { WrapRow } from '../../../components/layout/WrapRow';
 import { SearchBox } from '../../../components/lists/SearchBox';
 import type { Totals } from '../../../domain/balances';
 import type { LedgerFilter } from '../../../domain/ledgerFilter';
+import { ENTRY_TYPES } from '../../../domain/records';
+import { TOTAL_LABELS } from '../../../domain/wording';
 import { useIsKeyboardOpen } from '../../../hooks/keyboard';
 import { space } from '../../../theme/sizes';
+import { TYPE_TONES } from '../../../theme/tones';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
 import { TotalTile } from './TotalTile';
@@ -33,16 +36,14 @@ export function ListTools({
     <View style={styles.tools}>
       {!hidesTotals && (
         <WrapRow of="blocks">
-          <TotalTile
-            label="Purchases"
-            accent="red"
-            minor={totals.purchasesMinor}
-          />
-          <TotalTile
-            label="Payments"
-            accent="green"
-            minor={totals.paymentsMinor}
-          />
+          {ENTRY_TYPES.map(type => (
+            <TotalTile
+              key={type}
+              label={TOTAL_LABELS[type]}
+              accent={TYPE_TONES[type]}
+              minor={totals[type]}
+            />
+          ))}
         </WrapRow>
       )}
       <View>

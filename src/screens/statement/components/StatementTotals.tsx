@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
+import { ENTRY_TYPES } from '../../../domain/records';
 import { NO_TRANSACTIONS, type Statement } from '../../../domain/statement';
-import { markAdvance } from '../../../domain/wording';
+import { markAdvance, TOTAL_LABELS } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
 import { CardSlice } from './CardSlice';
@@ -47,14 +48,13 @@ export function StatementTotals({
         </AppText>
       )}
       <View style={styles.totals}>
-        <Total
-          label="Total purchases"
-          amount={withSymbol(statement.purchasesMinor)}
-        />
-        <Total
-          label="Total payments"
-          amount={withSymbol(statement.paymentsMinor)}
-        />
+        {ENTRY_TYPES.map(type => (
+          <Total
+            key={type}
+            label={`Total ${TOTAL_LABELS[type].toLowerCase()}`}
+            amount={withSymbol(statement.totals[type])}
+          />
+        ))}
         <Total
           label="Closing balance"
           amount={markAdvance(statement.closingMinor, withSymbol)}
