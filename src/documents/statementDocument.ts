@@ -8,7 +8,7 @@ import {
   NO_TRANSACTIONS,
   type Statement,
 } from '../domain/statement';
-import { tidy } from '../domain/text';
+import { formatPhone, onOneLine } from '../domain/text';
 import { markAdvance, TOTAL_LABELS, TYPE_LABELS } from '../domain/wording';
 import {
   closingLine,
@@ -45,8 +45,8 @@ function entryRow(
     kind: 'plain',
     cells: [
       formatDay(entry.date),
-      tidy(entry.note ?? TYPE_LABELS[entry.type]),
-      tidy(entry.reference ?? ''),
+      onOneLine(entry.note ?? TYPE_LABELS[entry.type]),
+      onOneLine(entry.reference ?? ''),
       ...ENTRY_TYPES.map(type => (entry.type === type ? amount : '')),
       markAdvance(runningBalanceMinor, money.plain),
     ],
@@ -86,7 +86,7 @@ function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
       {
         label: 'Vendor',
         value: statement.vendorName,
-        detail: tidy(statement.vendorPhone ?? ''),
+        detail: formatPhone(statement.vendorPhone),
       },
       {
         label: 'Period',

@@ -2,7 +2,7 @@ import { formatDay } from '../domain/days';
 import type { MoneyFormat } from '../domain/money';
 import { ENTRY_TYPES, type Day } from '../domain/records';
 import type { Summary, SummaryLine } from '../domain/summary';
-import { tidy } from '../domain/text';
+import { formatPhone } from '../domain/text';
 import { countOfVendors, markAdvance, TOTAL_LABELS } from '../domain/wording';
 import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
 import { pagedDocument } from './pagedDocument';
@@ -28,7 +28,7 @@ function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
     kind: 'plain',
     cells: [
       line.vendor.name,
-      tidy(line.vendor.phone ?? ''),
+      formatPhone(line.vendor.phone),
       markAdvance(line.vendor.openingBalanceMinor, money.plain),
       ...ENTRY_TYPES.map(type => money.plain(line.totals[type])),
       markAdvance(line.balanceMinor, money.plain),

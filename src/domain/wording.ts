@@ -6,7 +6,7 @@ import {
   type EntryDraft,
   type EntryType,
 } from './records';
-import { isolate, tidy } from './text';
+import { isolate, onOneLine } from './text';
 
 /** A sentence in three parts, so that its amount can be set in bold. */
 export interface AmountSentence {
@@ -74,7 +74,7 @@ export function markAdvance(
 export function describeDetails({ note, reference }: Entry): string {
   return [note, reference]
     .filter(text => text !== null)
-    .map(text => isolate(tidy(text)))
+    .map(text => isolate(onOneLine(text)))
     .join(' · ');
 }
 

@@ -143,7 +143,7 @@ test('text that looks like HTML prints as typed', async ({ browser }) => {
   );
 });
 
-test('long notes print whole, with their line breaks as spaces', async ({
+test('long notes print whole, with their line breaks as semicolons', async ({
   browser,
 }) => {
   const notes = [repeatTo('zest\n', 499), repeatTo('q', 500)];
@@ -153,7 +153,7 @@ test('long notes print whole, with their line breaks as spaces', async ({
 
   const text = (await print(browser, statementHtml({ entries }))).join(' ');
 
-  expect(text.match(/(zest ){100}/g)).toHaveLength(3);
+  expect(text.match(/(zest; ){99}zest/g)).toHaveLength(3);
   expect(text.replaceAll(' ', '').match(/q{500}/g)).toHaveLength(3);
 });
 

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { NO_FILTER } from '../../domain/ledgerFilter';
+import { formatPhone } from '../../domain/text';
 import { useIsKeyboardOpen } from '../../hooks/keyboard';
 import type { RouteProps } from '../../navigation/routeParams';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -40,7 +41,7 @@ export function LedgerScreen({
     <>
       <TitleBar
         title={ledger.vendor.name}
-        subtitle={ledger.vendor.phone}
+        subtitle={formatPhone(ledger.vendor.phone)}
         right={<VendorMenu ledger={ledger} onStatement={openStatement} />}
       />
       <BalanceCard ledger={ledger} onStatement={openStatement} />
