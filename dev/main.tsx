@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import type { Services } from '../src/services/services';
+import { createAppStore } from '../src/state/store';
 import { writeSampleBook } from './sampleBook';
 import { BrowserDayPicker } from './standIns/BrowserDayPicker';
 import { browserPdfRenderer, browserSharer } from './standIns/browserFiles';
@@ -16,10 +17,11 @@ const services: Services = {
   keepOutOfCloudBackups: () => Promise.resolve(),
   locale: new Intl.NumberFormat().resolvedOptions().locale,
 };
+const store = createAppStore(services);
 
 if (wantsSample && (await services.storage.getAllKeys()).length === 0) {
-  await writeSampleBook(services);
+  await writeSampleBook(store);
 }
 
 const phone = document.body.appendChild(document.createElement('main'));
-createRoot(phone).render(<App services={services} />);
+createRoot(phone).render(<App services={services} store={store} />);

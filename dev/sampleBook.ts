@@ -1,8 +1,7 @@
 import moment from 'moment';
 import { v4 as uuid } from 'uuid';
 import { dayOf } from '../src/domain/days';
-import type { Services } from '../src/services/services';
-import { createAppStore } from '../src/state/store';
+import type { AppStore } from '../src/state/store';
 import {
   saveEntry,
   saveSettings,
@@ -84,8 +83,7 @@ const VENDORS: SampleVendor[] = [
 ];
 
 /** Enters a small shop's book through the app's own thunks. */
-export async function writeSampleBook(services: Services): Promise<void> {
-  const { dispatch } = createAppStore(services);
+export async function writeSampleBook({ dispatch }: AppStore): Promise<void> {
   await dispatch(openBook());
   await dispatch(
     saveSettings({ businessName: 'Sharma Traders', currency: 'INR' }),

@@ -3,14 +3,21 @@ import { StatusBar } from 'react-native';
 import { OverlayHost } from '../components/modals/OverlayHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import type { Services } from '../services/services';
+import type { AppStore } from '../state/store';
 import { CrashBoundary } from './CrashBoundary';
 import { Launcher } from './Launcher';
 import { Providers } from './Providers';
 import { Routes } from './Routes';
 
-export function App({ services }: { services: Services }): ReactNode {
+interface AppProps {
+  services: Services;
+  /** Made once by the entry point: Android remounts the root when the font size or language changes. */
+  store: AppStore;
+}
+
+export function App({ services, store }: AppProps): ReactNode {
   return (
-    <Providers services={services}>
+    <Providers services={services} store={store}>
       <StatusBar barStyle="light-content" />
       <Launcher>
         <CrashBoundary>

@@ -7,14 +7,20 @@ import { openBook, tidyFiles } from '../state/thunks/launch';
 /** Does the work of a launch, and shows the app's mark until the book is read. */
 export function Launcher({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useStoreDispatch();
-  const isOpening = useStoreSelector(state => state.book.status === 'opening');
+  const status = useStoreSelector(state => state.book.status);
 
   useEffect(() => {
-    dispatch(openBook());
-    dispatch(tidyFiles()).catch(() =>
-      showError("Could not tidy the app's files. Is the phone full?"),
-    );
-  }, [dispatch]);
+    if (status === 'unopened') {
+      dispatch(openBook());
+      dispatch(tidyFiles()).catch(() =>
+        showError("Could not tidy the app's files. Is the phone full?"),
+      );
+    }
+  }, [dispatch, status]);
 
-  return isOpening ? <LaunchScreen /> : children;
+  return status === 'unopened' || status === 'opening' ? (
+    <LaunchScreen />
+  ) : (
+    children
+  );
 }

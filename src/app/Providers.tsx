@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import {
@@ -8,17 +8,21 @@ import {
 import { Provider as ReduxProvider } from 'react-redux';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/services';
-import { createAppStore } from '../state/store';
+import type { AppStore } from '../state/store';
 import { darkTheme, lightTheme } from '../theme/themes';
 
 interface ProvidersProps {
   services: Services;
+  store: AppStore;
   children: ReactNode;
 }
 
 /** Paper is innermost: its sheets and dialogs see only the providers above it. */
-export function Providers({ services, children }: ProvidersProps): ReactNode {
-  const [store] = useState(() => createAppStore(services));
+export function Providers({
+  services,
+  store,
+  children,
+}: ProvidersProps): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   // Covers the native launch screen, which stays behind the app.
   const ground = { backgroundColor: theme.palette.background };

@@ -36,6 +36,7 @@ for (const name of [
   '../fakes/nativeLibraries',
   '../../src/app/App',
   '../../src/phone/phoneServices',
+  '../../src/state/store',
 ]) {
   const loaded = require(name);
   jest.doMock(name, () => loaded);

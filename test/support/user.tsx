@@ -7,6 +7,7 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
+import { createAppStore } from '../../src/state/store';
 import { fakePhone } from '../fakes/fakePhone';
 import { storedBook } from './builders';
 
@@ -15,7 +16,7 @@ export async function wait(milliseconds = 50) {
 }
 
 export async function launch(phone = fakePhone()) {
-  render(<App services={phone} />);
+  render(<App services={phone} store={createAppStore(phone)} />);
   await wait();
   return phone;
 }

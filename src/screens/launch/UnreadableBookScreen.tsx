@@ -33,7 +33,7 @@ export function UnreadableBookScreen(): ReactNode {
   const dispatch = useStoreDispatch();
   const openScreen = useOpenScreen();
   const status = useStoreSelector(state => state.book.status);
-  if (status === 'open' || status === 'opening') {
+  if (status === 'unopened' || status === 'opening' || status === 'open') {
     return null;
   }
   return (

@@ -3,12 +3,12 @@ import type { Book, Ledger, Settings } from '../../domain/records';
 import type { BookProblem } from '../storage/UnreadableBookError';
 
 interface BookState extends Book {
-  status: 'opening' | 'open' | BookProblem;
+  status: 'unopened' | 'opening' | 'open' | BookProblem;
   isBeingDeleted: boolean;
 }
 
 const initialState: BookState = {
-  status: 'opening',
+  status: 'unopened',
   isBeingDeleted: false,
   settings: null,
   ledgers: {},
@@ -20,7 +20,7 @@ export const book = createSlice({
   name: 'book',
   initialState,
   reducers: {
-    opening: () => initialState,
+    opening: (): BookState => ({ ...initialState, status: 'opening' }),
     opened(state, { payload }: PayloadAction<Book>) {
       Object.values(payload.ledgers).forEach(ledger => freeze(ledger));
       return { ...state, ...payload, status: 'open' };
