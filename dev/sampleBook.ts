@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { dayOf } from '../src/domain/days';
 import type { AppStore } from '../src/state/store';
 import {
-  saveEntry,
+  addEntries,
   saveSettings,
   saveVendor,
 } from '../src/state/thunks/changes';
@@ -94,15 +94,17 @@ export async function writeSampleBook({ dispatch }: AppStore): Promise<void> {
     await dispatch(saveVendor({ ...vendor, id: vendorId, note: null }));
     for (const [daysAgo, minor, note, reference = null] of entries) {
       await dispatch(
-        saveEntry({
-          id: uuid(),
-          vendorId,
-          type: minor > 0 ? 'purchase' : 'payment',
-          amountMinor: Math.abs(minor),
-          date: dayOf(moment().subtract(daysAgo, 'days').toDate()),
-          note,
-          reference,
-        }),
+        addEntries([
+          {
+            id: uuid(),
+            vendorId,
+            type: minor > 0 ? 'purchase' : 'payment',
+            amountMinor: Math.abs(minor),
+            date: dayOf(moment().subtract(daysAgo, 'days').toDate()),
+            note,
+            reference,
+          },
+        ]),
       );
     }
   }

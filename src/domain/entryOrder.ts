@@ -1,6 +1,11 @@
-import { groupBy } from './groupBy';
-import type { Entry } from './records';
+import { groupBy } from './lists';
+import type { Day, Entry } from './records';
 import { compareIso } from './text';
+
+// An entry moved in from another ledger can share its instant with one here.
+function byOrderEntered(a: Entry, b: Entry): number {
+  return compareIso(a.createdAt, b.createdAt) || compareIso(a.id, b.id);
+}
 
 /**
  * By date, and within a day in the order entered. Sorting each day apart takes
@@ -8,8 +13,13 @@ import { compareIso } from './text';
  */
 export function oldestFirst(entries: Entry[]): Entry[] {
   const days = groupBy(entries, entry => entry.date);
-  days.forEach(sameDay =>
-    sameDay.sort((a, b) => compareIso(a.createdAt, b.createdAt)),
-  );
+  days.forEach(sameDay => sameDay.sort(byOrderEntered));
   return [...days.keys()].sort().flatMap(day => days.get(day) ?? []);
+}
+
+/** The latest of the entries' dates, or null if there are none. */
+export function lastDayOf(entries: Entry[]): Day | null {
+  return (
+    entries.reduce((last, { date }) => (date > last ? date : last), '') || null
+  );
 }

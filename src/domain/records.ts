@@ -5,7 +5,6 @@ export interface Settings {
   businessName: string;
   currency: string;
   createdAt: string;
-  schemaVersion: number;
 }
 
 export interface Vendor {

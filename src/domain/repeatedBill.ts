@@ -1,5 +1,5 @@
 import { oldestFirst } from './entryOrder';
-import { groupBy } from './groupBy';
+import { groupBy } from './lists';
 import type { Entry } from './records';
 import { fold } from './text';
 

@@ -1,16 +1,15 @@
+import { applyChange } from '../../src/domain/applyChange';
 import { balanceOf, rowsOf } from '../../src/domain/balances';
-import { entryFromDraft, withEntry } from '../../src/domain/changes';
+import { addingEntries, editingEntry } from '../../src/domain/changes';
 import { describeBalance } from '../../src/domain/wording';
 import { aPayment, aPurchase, aVendor, rupees } from '../support/builders';
 
-function runningBalancesAfter(drafts, clock = () => new Date()) {
-  let ledger = { vendor: aVendor(), entries: [] };
-  for (const draft of drafts) {
-    const now = clock();
-    ledger = withEntry(ledger, entryFromDraft(draft, ledger, now), now);
-  }
-  return rowsOf(ledger).map(row => row.runningBalanceMinor / 100);
-}
+const EMPTY_BOOK = { ledgers: { metro: { vendor: aVendor(), entries: [] } } };
+
+const withAdded = (book, draft) =>
+  applyChange(book, addingEntries(book, [draft], new Date()));
+const runningBalancesOf = book =>
+  rowsOf(book.ledgers.metro).map(row => row.runningBalanceMinor / 100);
 
 test('0.30 less 0.10 and 0.20 is settled', () => {
   const ledger = {
@@ -36,7 +35,7 @@ test('entries made out of order run by their dates', () => {
     aPayment(3_00, '1980-06-22'),
   ];
 
-  expect(runningBalancesAfter(drafts)).toEqual([
+  expect(runningBalancesOf(drafts.reduce(withAdded, EMPTY_BOOK))).toEqual([
     11.5, 19, 27.5, 26, 24, 28, 228, 28, 34.75, 31.75,
   ]);
 });
@@ -49,18 +48,20 @@ test('entries made in one instant keep their order, even after an edit', () => {
     aPayment(1_000_00),
     aPayment(1_000_00),
     aPurchase(1_000_00),
-    { ...first, note: 'Edited' },
   ];
+  const book = drafts.reduce(withAdded, EMPTY_BOOK);
 
-  expect(runningBalancesAfter(drafts)).toEqual([1000, 0, -1000, 0]);
+  const edit = editingEntry(book, { ...first, note: 'Edited' }, new Date());
+
+  expect(runningBalancesOf(applyChange(book, edit))).toEqual([
+    1000, 0, -1000, 0,
+  ]);
 });
 
 test("a day's entries keep their order when the clock is set back", () => {
-  const times = [new Date('2027-01-07T10:00'), new Date('2020-01-01T10:00')];
+  const book = withAdded(EMPTY_BOOK, aPurchase(10_00));
 
-  expect(
-    runningBalancesAfter([aPurchase(10_00), aPayment(4_00)], () =>
-      times.shift(),
-    ),
-  ).toEqual([10, 6]);
+  jest.setSystemTime(new Date('2020-01-01T10:00'));
+
+  expect(runningBalancesOf(withAdded(book, aPayment(4_00)))).toEqual([10, 6]);
 });

@@ -1,4 +1,4 @@
-import { saveEntry, saveSettings } from '../../src/state/thunks/changes';
+import { addEntries, saveSettings } from '../../src/state/thunks/changes';
 import { deleteAllData } from '../../src/state/thunks/deleteAllData';
 import { makePdf } from '../../src/state/thunks/makePdf';
 import { fakePhone } from '../fakes/fakePhone';
@@ -16,7 +16,10 @@ test('a save that was under way brings nothing back', async () => {
   const { dispatch, storage } = await openBook();
   const finishWrite = storage.nextWrite.hold();
 
-  const work = [dispatch(saveEntry(aPurchase(100))), dispatch(deleteAllData())];
+  const work = [
+    dispatch(addEntries([aPurchase(100)])),
+    dispatch(deleteAllData()),
+  ];
   await jest.advanceTimersByTimeAsync(1000);
   finishWrite();
   await Promise.all(work);

@@ -1,7 +1,8 @@
 import {
+  addEntries,
   deleteEntry,
   deleteVendor,
-  saveEntry,
+  editEntry,
   saveSettings,
   saveVendor,
 } from '../../src/state/thunks/changes';
@@ -38,7 +39,7 @@ test('the 251st entry starts a page, in one write with its vendor', async () => 
   const phone = fakePhone(storedBook([{ entries: manyPurchases(250) }]));
   const { dispatch } = await openStore(phone);
 
-  await dispatch(saveEntry(aPurchase(100)));
+  await dispatch(addEntries([aPurchase(100)]));
 
   expect(phone.storage.writtenKeys).toEqual([['vendors', 'entries.1']]);
 });
@@ -64,7 +65,7 @@ test("a busy vendor's entries stay together, so deleting it writes few keys", as
   const { dispatch } = await openStore(phone);
   for (let day = 0; day < 30; day++) {
     for (const vendorId of ['metro', ...small.map(({ vendor }) => vendor.id)]) {
-      await dispatch(saveEntry(aPurchase(100, '2027-01-01', { vendorId })));
+      await dispatch(addEntries([aPurchase(100, '2027-01-01', { vendorId })]));
     }
   }
 
@@ -84,7 +85,7 @@ test('an emptied page stays and is used again', async () => {
   await dispatch(deleteVendor('gupta'));
   expect(phone.storage.values.get('entries')).toBe('[]');
 
-  await dispatch(saveEntry(aPurchase(100)));
+  await dispatch(addEntries([aPurchase(100)]));
   expect(phone.storage.writtenKeys.at(-1)).toEqual(['vendors', 'entries']);
 });
 
@@ -98,17 +99,51 @@ test('deleting the only entry clears the last entry date', async () => {
     ),
   );
 
-  await dispatch(deleteEntry('metro', entry.id));
+  await dispatch(deleteEntry(entry));
 
   expect(book().ledgers.metro.vendor.lastEntryAt).toBeNull();
 });
+
+test('an entry saved under another vendor leaves the first', async () => {
+  const entry = aPurchase(100, '2027-01-05');
+  const phone = fakePhone(
+    storedBook([{ entries: [entry] }, { vendor: aVendor({ id: 'gupta' }) }]),
+  );
+  const { dispatch } = await openStore(phone);
+
+  await dispatch(editEntry({ ...entry, vendorId: 'gupta' }));
+
+  expect((await openStore(phone)).book().ledgers).toMatchObject({
+    metro: { vendor: { lastEntryAt: null }, entries: [] },
+    gupta: {
+      vendor: { lastEntryAt: '2027-01-05' },
+      entries: [{ id: entry.id }],
+    },
+  });
+});
+
+test.each(['garbled', '', '9999-12-31T23:59:59.999Z'])(
+  'an entry created at %j does not block a save',
+  async createdAt => {
+    const entries = [aPurchase(100, '2027-01-05', { createdAt })];
+    const { dispatch, book } = await openStore(
+      fakePhone(storedBook([{ entries }])),
+    );
+
+    await dispatch(addEntries([aPurchase(700)]));
+
+    expect(book().ledgers.metro.entries[1].createdAt).toBe(
+      '2027-01-07T04:30:00.000Z',
+    );
+  },
+);
 
 test('15,000 entries are all there after a restart', async () => {
   const phone = fakePhone(storedBook([{ entries: manyPurchases(14_700) }]));
   const { dispatch } = await openStore(phone);
 
   await Promise.all(
-    manyPurchases(300).map(entry => dispatch(saveEntry(entry))),
+    manyPurchases(300).map(entry => dispatch(addEntries([entry]))),
   );
 
   expect((await openStore(phone)).book().ledgers.metro.entries).toHaveLength(
@@ -130,13 +165,13 @@ test('full pages with every text at its limit are saved and read back', async ()
       ),
     );
     await dispatch(
-      saveEntry(
+      addEntries([
         aPurchase(99_999_999_999, '2027-01-01', {
           vendorId: id,
           note: text(500),
           reference: text(60),
         }),
-      ),
+      ]),
     );
   }
 

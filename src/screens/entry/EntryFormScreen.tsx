@@ -34,7 +34,7 @@ function EntryForm(target: EntryTarget): ReactNode {
   const isCramped = useIsCramped();
 
   const secondButton = stored ? (
-    <DeleteEntryButton entry={stored} onDelete={remove} />
+    <DeleteEntryButton entry={stored} onDelete={() => remove(stored)} />
   ) : (
     <ActionButton
       label="Save and add another"

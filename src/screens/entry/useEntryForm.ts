@@ -17,7 +17,8 @@ import type {
 import { nameEntry } from '../../domain/wording';
 import { showSuccess } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
-import { deleteEntry, saveEntry } from '../../state/thunks/changes';
+import { spotlight } from '../../state/slices/spotlight';
+import { addEntries, deleteEntry, editEntry } from '../../state/thunks/changes';
 
 export interface EntryTarget {
   ledger: Ledger;
@@ -33,7 +34,7 @@ interface EntryForm {
   isFinished: boolean;
   save: () => void;
   saveAndAddAnother: () => void;
-  remove: () => Promise<void>;
+  remove: (entry: Entry) => Promise<void>;
 }
 
 function blankValues(
@@ -84,8 +85,13 @@ export function useEntryForm({
       checkEntry(values, money, latestEntryDate(currentDay(), stored?.date)),
   );
 
+  async function store(draft: EntryDraft): Promise<void> {
+    await dispatch(stored ? editEntry(draft) : addEntries([draft]));
+    dispatch(spotlight.actions.aimed(draft.id));
+  }
+
   async function storeAndClose(draft: EntryDraft): Promise<void> {
-    await dispatch(saveEntry(draft));
+    await store(draft);
     finish();
   }
 
@@ -97,7 +103,7 @@ export function useEntryForm({
     });
     form.setFocus('amount');
     try {
-      await dispatch(saveEntry(draft));
+      await store(draft);
     } catch (error) {
       form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
       throw error;
@@ -105,8 +111,8 @@ export function useEntryForm({
     showSuccess(`Saved the ${nameEntry(draft, money)}`);
   }
 
-  async function remove(): Promise<void> {
-    await dispatch(deleteEntry(vendorId, form.getValues('id')));
+  async function remove(entry: Entry): Promise<void> {
+    await dispatch(deleteEntry(entry));
     showSuccess('Entry deleted');
     finish();
   }

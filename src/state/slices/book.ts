@@ -1,5 +1,11 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import type { Book, Ledger, Settings } from '../../domain/records';
+import {
+  createSlice,
+  current,
+  freeze,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { applyChange, type Change } from '../../domain/applyChange';
+import type { Book } from '../../domain/records';
 import type { BookProblem } from '../storage/UnreadableBookError';
 
 interface BookState extends Book {
@@ -14,28 +20,27 @@ const initialState: BookState = {
   ledgers: {},
 };
 
+function hold(state: BookState, { settings, ledgers }: Book): void {
+  state.settings = settings;
+  // Frozen shallowly, or Immer would walk every entry.
+  state.ledgers = freeze(ledgers);
+}
+
 // Only thunks dispatch these, and only once storage holds the change.
-// A ledger is frozen shallowly on its way in, or Immer would walk every entry.
 export const book = createSlice({
   name: 'book',
   initialState,
   reducers: {
     opening: (): BookState => ({ ...initialState, status: 'opening' }),
     opened(state, { payload }: PayloadAction<Book>) {
-      Object.values(payload.ledgers).forEach(ledger => freeze(ledger));
-      return { ...state, ...payload, status: 'open' };
+      hold(state, payload);
+      state.status = 'open';
     },
     foundUnreadable(state, { payload }: PayloadAction<BookProblem>) {
       state.status = payload;
     },
-    settingsSaved(state, { payload }: PayloadAction<Settings>) {
-      state.settings = payload;
-    },
-    ledgerSaved(state, { payload }: PayloadAction<Ledger>) {
-      state.ledgers[payload.vendor.id] = freeze(payload);
-    },
-    ledgerDeleted(state, { payload: vendorId }: PayloadAction<string>) {
-      delete state.ledgers[vendorId];
+    changed(state, { payload }: PayloadAction<Change>) {
+      hold(state, applyChange(current(state), payload));
     },
     deletingStarted(state) {
       state.isBeingDeleted = true;

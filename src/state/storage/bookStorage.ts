@@ -1,15 +1,22 @@
+import type { Change } from '../../domain/applyChange';
 import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
-import { NOTHING_STORED, SETTINGS_KEY, type StoredBook } from './format';
+import {
+  NOTHING_STORED,
+  SCHEMA_VERSION,
+  SETTINGS_KEY,
+  type StoredBook,
+} from './format';
 import { groupIntoLedgers } from './groupIntoLedgers';
 import { changedPages, type Pages } from './pages';
+import { entryPagesAfter, vendorPagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
 
 /** Knows which page holds each record. Wait for one call before the next. */
 export interface BookStorage {
   read(): Promise<Book>;
-  /** Stores a change as one atomic write of the keys that it touches. */
-  write(change: (stored: StoredBook) => Partial<StoredBook>): Promise<void>;
+  /** Stores a change to `book` as one atomic write of the keys that it touches. */
+  write(change: Change, book: Book): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -27,19 +34,23 @@ export function createBookStorage(storage: Storage): BookStorage {
       return { settings: stored.settings, ledgers: groupIntoLedgers(stored) };
     },
 
-    async write(change) {
+    async write(change, { ledgers }) {
       const next: StoredBook = {
-        settings: stored.settings,
-        vendors: withFirstPage(stored.vendors),
-        entries: withFirstPage(stored.entries),
-        ...change(stored),
+        settings: change.settings ?? stored.settings,
+        vendors: withFirstPage(vendorPagesAfter(stored.vendors, change)),
+        entries: withFirstPage(
+          entryPagesAfter(stored.entries, change, ledgers),
+        ),
       };
       const values = {
         ...changedPages('vendors', stored.vendors, next.vendors),
         ...changedPages('entries', stored.entries, next.entries),
       };
-      if (next.settings !== stored.settings) {
-        values[SETTINGS_KEY] = JSON.stringify(next.settings);
+      if (change.settings) {
+        values[SETTINGS_KEY] = JSON.stringify({
+          ...change.settings,
+          schemaVersion: SCHEMA_VERSION,
+        });
       }
       await storage.setMany(values);
       stored = next;

@@ -1,3 +1,5 @@
+import { inBatchesOf } from '../../domain/lists';
+
 /**
  * A stored list is cut into pages, because Android cannot read back one value
  * of over about 2 MB. These functions leave an untouched page as the same
@@ -14,48 +16,29 @@ export function pageKey(list: ListName, index: number): string {
   return index === 0 ? list : `${list}.${index}`;
 }
 
-/** Finds the record by identity: the store holds the very objects that the pages do. */
-function withSwapped<Item>(
+export function withoutIds<Item extends { id: string }>(
   pages: Pages<Item>,
-  old: Item,
-  replacements: Item[],
+  ids: string[],
 ): Pages<Item> {
-  const holder = pages.find(page => page.includes(old));
-  if (!holder) {
-    throw new Error('The record is on no stored page');
-  }
-  const changed = [...holder];
-  changed.splice(holder.indexOf(old), 1, ...replacements);
-  return pages.map(page => (page === holder ? changed : page));
+  const outgoing = new Set(ids);
+  const stays = (item: Item): boolean => !outgoing.has(item.id);
+  return pages.map(page => (page.every(stays) ? page : page.filter(stays)));
 }
 
-/** Puts a record in place of its `old` self, or else on the first page with room that suits it. */
-export function withSaved<Item>(
+/** Fills the pages that have room and suit the items, and then starts new ones. */
+export function withAdded<Item>(
   pages: Pages<Item>,
-  item: Item,
-  old: Item | undefined,
+  items: Item[],
   suits: (page: Item[]) => boolean = () => true,
 ): Pages<Item> {
-  if (old) {
-    return withSwapped(pages, old, [item]);
-  }
-  const roomy = pages.find(page => page.length < PAGE_SIZE && suits(page));
-  return roomy
-    ? pages.map(page => (page === roomy ? [...page, item] : page))
-    : [...pages, [item]];
-}
-
-export function withoutOne<Item>(pages: Pages<Item>, old: Item): Pages<Item> {
-  return withSwapped(pages, old, []);
-}
-
-export function withoutEvery<Item>(
-  pages: Pages<Item>,
-  shouldGo: (item: Item) => boolean,
-): Pages<Item> {
-  return pages.map(page =>
-    page.some(shouldGo) ? page.filter(item => !shouldGo(item)) : page,
-  );
+  const waiting = [...items];
+  const filled = pages.map(page => {
+    const room = Math.min(PAGE_SIZE - page.length, waiting.length);
+    return room > 0 && suits(page)
+      ? [...page, ...waiting.splice(0, room)]
+      : page;
+  });
+  return [...filled, ...inBatchesOf(PAGE_SIZE, waiting)];
 }
 
 /** The JSON of each page that differs, by its key. */

@@ -1,19 +1,38 @@
-import type { Entry } from '../../domain/records';
-import { PAGE_SIZE } from './pages';
+import { idsOf, type Change } from '../../domain/applyChange';
+import { groupBy } from '../../domain/lists';
+import type { Entry, Ledgers, Vendor } from '../../domain/records';
+import { PAGE_SIZE, withAdded, withoutIds, type Pages } from './pages';
+
+export function vendorPagesAfter(
+  pages: Pages<Vendor>,
+  { putVendors, removeVendorIds }: Change,
+): Pages<Vendor> {
+  const kept = withoutIds(pages, [...removeVendorIds, ...idsOf(putVendors)]);
+  return withAdded(kept, putVendors);
+}
 
 /**
- * Which pages suit a vendor's new entry. Small vendors share pages, and one with
- * a page's worth of entries gets its own. Spread over the whole book, its entries
- * could take more keys to delete than Android allows in one write.
+ * Small vendors share pages, and one with a page's worth of entries gets its own.
+ * Spread over the whole book, its entries could take more keys to delete than
+ * Android allows in one write.
  */
-export function pagesSuiting(
-  vendorId: string,
-  entryCountOf: (vendorId: string) => number,
-): (page: Entry[]) => boolean {
-  const isSmall = (id: string): boolean => entryCountOf(id) < PAGE_SIZE;
-  if (isSmall(vendorId)) {
-    return page =>
-      page.length === 0 || page.some(entry => isSmall(entry.vendorId));
-  }
-  return page => page.every(entry => entry.vendorId === vendorId);
+export function entryPagesAfter(
+  pages: Pages<Entry>,
+  { putEntries, removeEntryIds }: Change,
+  ledgers: Ledgers,
+): Pages<Entry> {
+  const countOf = (vendorId: string): number =>
+    ledgers[vendorId]?.entries.length ?? 0;
+  const isShared = (page: Entry[]): boolean =>
+    page.length === 0 ||
+    page.some(entry => countOf(entry.vendorId) < PAGE_SIZE);
+
+  let placed = withoutIds(pages, [...removeEntryIds, ...idsOf(putEntries)]);
+  groupBy(putEntries, entry => entry.vendorId).forEach((entries, vendorId) => {
+    const isSmall = countOf(vendorId) + entries.length <= PAGE_SIZE;
+    const isItsOwn = (page: Entry[]): boolean =>
+      page.every(entry => entry.vendorId === vendorId);
+    placed = withAdded(placed, entries, isSmall ? isShared : isItsOwn);
+  });
+  return placed;
 }

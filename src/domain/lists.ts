@@ -15,3 +15,9 @@ export function groupBy<Item>(
   });
   return groups;
 }
+
+export function inBatchesOf<Item>(size: number, items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

@@ -1,0 +1,50 @@
+import type { Book, Entry, Ledger, Settings, Vendor } from './records';
+
+/**
+ * One change to the book, which is stored whole or not at all. A record that is
+ * put replaces the one with its id. A vendor whose entries change is always put
+ * or removed too, so a change names every ledger that it touches.
+ */
+export interface Change {
+  settings?: Settings;
+  putVendors: Vendor[];
+  putEntries: Entry[];
+  removeVendorIds: string[];
+  removeEntryIds: string[];
+}
+
+export const NO_CHANGE: Change = {
+  putVendors: [],
+  putEntries: [],
+  removeVendorIds: [],
+  removeEntryIds: [],
+};
+
+export function idsOf(records: { id: string }[]): string[] {
+  return records.map(record => record.id);
+}
+
+export function entriesAfter(
+  { vendor, entries }: Ledger,
+  change: Change,
+): Entry[] {
+  const outgoing = new Set([
+    ...change.removeEntryIds,
+    ...idsOf(change.putEntries),
+  ]);
+  return entries
+    .filter(entry => !outgoing.has(entry.id))
+    .concat(change.putEntries.filter(entry => entry.vendorId === vendor.id));
+}
+
+export function applyChange(book: Book, change: Change): Book {
+  const ledgers = { ...book.ledgers };
+  for (const vendor of change.putVendors) {
+    const before = ledgers[vendor.id] ?? { vendor, entries: [] };
+    ledgers[vendor.id] = { vendor, entries: entriesAfter(before, change) };
+  }
+  for (const vendorId of change.removeVendorIds) {
+    delete ledgers[vendorId];
+  }
+  return { settings: change.settings ?? book.settings, ledgers };
+}
