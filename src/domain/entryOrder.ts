@@ -13,8 +13,14 @@ function byOrderEntered(a: Entry, b: Entry): number {
  */
 export function oldestFirst(entries: Entry[]): Entry[] {
   const days = groupBy(entries, entry => entry.date);
-  days.forEach(sameDay => sameDay.sort(byOrderEntered));
-  return [...days.keys()].sort().flatMap(day => days.get(day) ?? []);
+  const sorted: Entry[] = [];
+  [...days.keys()].sort().forEach(day => {
+    days
+      .get(day)
+      ?.sort(byOrderEntered)
+      .forEach(entry => sorted.push(entry));
+  });
+  return sorted;
 }
 
 /** The latest of the entries' dates, or null if there are none. */

@@ -8,7 +8,7 @@ import {
   type StoredBook,
 } from './format';
 import { groupIntoLedgers } from './groupIntoLedgers';
-import { changedPages, type Pages } from './pages';
+import { changedPages, pageOf, type Page } from './pages';
 import { entryPagesAfter, vendorPagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
 
@@ -21,8 +21,8 @@ export interface BookStorage {
 }
 
 /** Both lists are stored from the first write on, so a missing one is damage. */
-function withFirstPage<Item>(pages: Pages<Item>): Pages<Item> {
-  return pages.length > 0 ? pages : [[]];
+function withFirstPage<Item>(pages: Page<Item>[]): Page<Item>[] {
+  return pages.length > 0 ? pages : [pageOf<never>([])];
 }
 
 export function createBookStorage(storage: Storage): BookStorage {

@@ -4,7 +4,7 @@ import {
   type Settings,
   type Vendor,
 } from '../../domain/records';
-import type { Pages } from './pages';
+import type { Page } from './pages';
 
 export const SCHEMA_VERSION = 1;
 export const SETTINGS_KEY = 'settings';
@@ -12,8 +12,8 @@ export const SETTINGS_KEY = 'settings';
 /** The book as it lies in storage. */
 export interface StoredBook {
   settings: Settings | null;
-  vendors: Pages<Vendor>;
-  entries: Pages<Entry>;
+  vendors: Page<Vendor>[];
+  entries: Page<Entry>[];
 }
 
 export const NOTHING_STORED: StoredBook = {

@@ -14,11 +14,11 @@ function hasLostItsLastEntry({ vendor, entries }: Ledger): boolean {
 
 export function groupIntoLedgers(stored: StoredBook): Ledgers {
   const ledgers = new Map<string, Ledger>();
-  for (const vendor of stored.vendors.flat()) {
+  for (const vendor of stored.vendors.flatMap(page => page.items)) {
     ledgers.set(vendor.id, { vendor, entries: [] });
   }
   for (const page of stored.entries) {
-    for (const entry of page) {
+    for (const entry of page.items) {
       const ledger = ledgers.get(entry.vendorId);
       if (!ledger) {
         throw new UnreadableBookError('incomplete');

@@ -1,12 +1,12 @@
 import { idsOf, type Change } from '../../domain/applyChange';
 import { groupBy } from '../../domain/lists';
 import type { Entry, Ledgers, Vendor } from '../../domain/records';
-import { PAGE_SIZE, withAdded, withoutIds, type Pages } from './pages';
+import { PAGE_SIZE, withAdded, withoutIds, type Page } from './pages';
 
 export function vendorPagesAfter(
-  pages: Pages<Vendor>,
+  pages: Page<Vendor>[],
   { putVendors, removeVendorIds }: Change,
-): Pages<Vendor> {
+): Page<Vendor>[] {
   const kept = withoutIds(pages, [...removeVendorIds, ...idsOf(putVendors)]);
   return withAdded(kept, putVendors);
 }
@@ -17,10 +17,10 @@ export function vendorPagesAfter(
  * Android allows in one write.
  */
 export function entryPagesAfter(
-  pages: Pages<Entry>,
+  pages: Page<Entry>[],
   { putEntries, removeEntryIds }: Change,
   ledgers: Ledgers,
-): Pages<Entry> {
+): Page<Entry>[] {
   const countOf = (vendorId: string): number =>
     ledgers[vendorId]?.entries.length ?? 0;
   const isShared = (page: Entry[]): boolean =>

@@ -1,3 +1,4 @@
+import { inBatchesOf } from '../../domain/lists';
 import type { Settings } from '../../domain/records';
 import type { Storage } from '../../services/storage';
 import {
@@ -9,7 +10,7 @@ import {
   SETTINGS_KEY,
   type StoredBook,
 } from './format';
-import { pageKey, type ListName, type Pages } from './pages';
+import { pageKey, pageOf, type ListName, type Page } from './pages';
 import { UnreadableBookError } from './UnreadableBookError';
 
 // Well under Android's 999, and few enough that the raw text stays small.
@@ -44,21 +45,20 @@ function pageKeysOf(list: ListName, storedKeys: string[]): string[] {
   return expected;
 }
 
-async function readPages<Item>(
+async function readPages<Item extends { id: string }>(
   storage: Storage,
   keys: string[],
   isItem: (value: unknown) => value is Item,
-): Promise<Pages<Item>> {
-  const pages: Pages<Item> = [];
-  for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
-    const batch = keys.slice(start, start + KEYS_PER_READ);
+): Promise<Page<Item>[]> {
+  const pages: Page<Item>[] = [];
+  for (const batch of inBatchesOf(KEYS_PER_READ, keys)) {
     const values = await storage.getMany(batch);
     for (const key of batch) {
       const page = parse(values[key]);
       if (!Array.isArray(page) || !page.every(isItem)) {
         throw new UnreadableBookError('damaged');
       }
-      pages.push(page);
+      pages.push(pageOf(page));
     }
   }
   return pages;
