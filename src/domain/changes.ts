@@ -64,8 +64,8 @@ export function savingSettings(
   draft: SettingsDraft,
   now: Date,
 ): Change {
-  const createdAt = settings?.createdAt ?? now.toISOString();
-  return { ...NO_CHANGE, settings: { ...draft, createdAt } };
+  const atSetup = { createdAt: now.toISOString(), lastBackupAt: null };
+  return { ...NO_CHANGE, settings: { ...(settings ?? atSetup), ...draft } };
 }
 
 export function savingVendor(

@@ -19,6 +19,14 @@ export function currentDay(): Day {
   return moment(written, 'M/D/YYYY').format(DAY_FORMAT);
 }
 
+export function isRealDay(text: string): boolean {
+  // A Date rolls 30 February over into March.
+  return (
+    /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) &&
+    new Date(text).getUTCDate() === Number(text.slice(8))
+  );
+}
+
 /** Noon exists on every day, while a clock change can skip midnight. */
 export function noonOf(day: Day): Date {
   return moment(day, DAY_FORMAT).hour(12).toDate();

@@ -5,6 +5,7 @@ export interface Settings {
   businessName: string;
   currency: string;
   createdAt: string;
+  lastBackupAt: string | null;
 }
 
 export interface Vendor {
@@ -48,6 +49,11 @@ export interface Book {
   /** Null until first-run setup is done. */
   settings: Settings | null;
   ledgers: Ledgers;
+}
+
+/** As on a new phone. */
+export function isBlank({ settings, ledgers }: Book): boolean {
+  return settings === null && Object.keys(ledgers).length === 0;
 }
 
 // A draft is the part of a record that its form decides.

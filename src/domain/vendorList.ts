@@ -1,5 +1,6 @@
 import { balanceOf } from './balances';
 import { dayOf } from './days';
+import { lastDayOf } from './entryOrder';
 import type { Day, Ledger, Vendor } from './records';
 import { compareIso, fold, toLatinDigits } from './text';
 
@@ -7,6 +8,8 @@ import { compareIso, fold, toLatinDigits } from './text';
 export interface VendorStanding {
   vendor: Vendor;
   balanceMinor: number;
+  /** From the entries themselves, as a stored `lastEntryAt` can be stale. */
+  lastEntryDay: Day | null;
   lastActive: Day;
   foldedName: string;
   phoneDigits: string;
@@ -24,11 +27,13 @@ function onlyDigits(text: string): string {
 }
 
 export function standingOf(ledger: Ledger): VendorStanding {
-  const { vendor } = ledger;
+  const { vendor, entries } = ledger;
+  const lastEntryDay = lastDayOf(entries);
   return {
     vendor,
     balanceMinor: balanceOf(ledger),
-    lastActive: vendor.lastEntryAt ?? dayOf(new Date(vendor.createdAt)),
+    lastEntryDay,
+    lastActive: lastEntryDay ?? dayOf(new Date(vendor.createdAt)),
     foldedName: fold(vendor.name),
     phoneDigits: onlyDigits(vendor.phone ?? ''),
   };

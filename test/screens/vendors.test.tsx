@@ -217,3 +217,17 @@ describe('deleting a vendor', () => {
     expect(screen.getByText('No entries yet')).toBeVisible();
   });
 });
+
+test.each(['2027-01-06', '2020-01-01', 'garbled', null])(
+  'a stored lastEntryAt of %j gives way to the date of the last entry',
+  async lastEntryAt => {
+    await launchWith({
+      vendor: aVendor({ lastEntryAt }),
+      entries: [aPurchase(100, '2027-01-05')],
+    });
+
+    expect(vendorRows()).toEqual([
+      'Metro Supplies, You owe ₹1.00, last entry 5 Jan 2027',
+    ]);
+  },
+);

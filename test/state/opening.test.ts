@@ -5,6 +5,7 @@ import {
   aVendor,
   manyPurchases,
   storedBook,
+  storedInFormat1,
 } from '../support/builders';
 import { openStore } from '../support/openStore';
 
@@ -63,13 +64,78 @@ test.each([
   ['no first page', without('entries'), 'incomplete'],
   ['no middle page', without('entries.1'), 'incomplete'],
   ['no last page', without('entries.2'), 'incomplete'],
+  ['an emptied page', { ...threePages, 'entries.1': '[]' }, 'incomplete'],
+  [
+    'a page too many',
+    { ...threePages, 'entries.3': threePages['entries.2'] },
+    'incomplete',
+  ],
+  [
+    'a lost vendor that had no entries',
+    { ...storedBook([{}]), vendors: '[]' },
+    'incomplete',
+  ],
+  [
+    'no counts in format 2',
+    storedBook([], { entryCount: undefined }),
+    'damaged',
+  ],
+  ['a negative amount', withRecord('entries', aPurchase(-100)), 'damaged'],
+  ['an amount of zero', withRecord('entries', aPurchase(0)), 'damaged'],
   ['no vendors', without('vendors'), 'incomplete'],
-  ['a newer format', { settings: '{"schemaVersion":2}' }, 'newerVersion'],
+  ['a newer format', { settings: '{"schemaVersion":3}' }, 'newerVersion'],
 ])('a book with %s is not opened', async (_fault, values, status) => {
   const { book } = await openStore(fakePhone(values));
 
   expect(book().status).toBe(status);
 });
+
+test.each([
+  ['2027-91-0x', 'damaged'],
+  ['2027-13-01', 'damaged'],
+  ['2027-02-29', 'damaged'],
+  ['2027-04-31', 'damaged'],
+  ['2027-01-00', 'damaged'],
+  ['2024-02-29', 'open'],
+  ['0027-01-07', 'open'],
+])('a book with an entry dated %s is %s', async (date, status) => {
+  const { book } = await openStore(
+    fakePhone(storedBook([{ entries: [aPurchase(100, date)] }])),
+  );
+
+  expect(book().status).toBe(status);
+});
+
+test('a lost last page is noticed though its vendor has another entry of that day', async () => {
+  const values = storedBook([
+    {
+      vendor: aVendor({ lastEntryAt: '2026-06-15' }),
+      entries: manyPurchases(251),
+    },
+  ]);
+  delete values['entries.1'];
+
+  const { book } = await openStore(fakePhone(values));
+
+  expect(book().status).toBe('incomplete');
+});
+
+test.each([
+  [2, 'open', storedBook],
+  [1, 'incomplete', storedInFormat1],
+])(
+  'in format %i, a book whose lastEntryAt is later than its entries is %s',
+  async (_format, status, store) => {
+    const ledger = {
+      vendor: aVendor({ lastEntryAt: '2027-01-06' }),
+      entries: [aPurchase(100, '2027-01-05')],
+    };
+
+    const { book } = await openStore(fakePhone(store([ledger])));
+
+    expect(book().status).toBe(status);
+  },
+);
 
 test('a book that could not be read takes no change', async () => {
   const { dispatch } = await openStore(fakePhone(without('entries.1')));
@@ -98,15 +164,23 @@ test('setup after the settings alone were lost keeps the book', async () => {
   );
 });
 
-test('a book of 5,000 vendors and 300,000 entries, over 1,000 pages, opens whole', async () => {
+test('a format 1 book of over 1,000 pages becomes format 2 with its first change', async () => {
   const ledgers = Array.from({ length: 5000 }, (_, index) => ({
     vendor: aVendor({ id: `v${index}` }),
     entries: manyPurchases(60, { vendorId: `v${index}` }),
   }));
+  const phone = fakePhone(storedInFormat1(ledgers));
+  const { dispatch } = await openStore(phone);
 
-  const { book } = await openStore(fakePhone(storedBook(ledgers)));
+  await dispatch(saveVendor(aVendor()));
 
-  expect(
-    Object.values(book().ledgers).flatMap(ledger => ledger.entries),
-  ).toHaveLength(300_000);
+  expect(JSON.parse(phone.storage.values.get('settings'))).toEqual({
+    businessName: 'Sharma Traders',
+    currency: 'INR',
+    createdAt: '2026-01-01T04:30:00.000Z',
+    lastBackupAt: null,
+    schemaVersion: 2,
+    vendorCount: 5001,
+    entryCount: 300_000,
+  });
 });

@@ -41,7 +41,9 @@ test('the 251st entry starts a page, in one write with its vendor', async () => 
 
   await dispatch(addEntries([aPurchase(100)]));
 
-  expect(phone.storage.writtenKeys).toEqual([['vendors', 'entries.1']]);
+  expect(phone.storage.writtenKeys).toEqual([
+    ['settings', 'vendors', 'entries.1'],
+  ]);
 });
 
 test('a vendor and its entries go in one write', async () => {
@@ -51,7 +53,7 @@ test('a vendor and its entries go in one write', async () => {
   await dispatch(deleteVendor('metro'));
 
   expect(phone.storage.writtenKeys).toEqual([
-    ['vendors', 'entries.1', 'entries.2'],
+    ['settings', 'vendors', 'entries.1', 'entries.2'],
   ]);
 });
 
@@ -72,6 +74,7 @@ test("a busy vendor's entries stay together, so deleting it writes few keys", as
   await dispatch(deleteVendor('metro'));
 
   expect(phone.storage.writtenKeys.at(-1)).toEqual([
+    'settings',
     'vendors',
     'entries',
     'entries.1',
@@ -86,7 +89,11 @@ test('an emptied page stays and is used again', async () => {
   expect(phone.storage.values.get('entries')).toBe('[]');
 
   await dispatch(addEntries([aPurchase(100)]));
-  expect(phone.storage.writtenKeys.at(-1)).toEqual(['vendors', 'entries']);
+  expect(phone.storage.writtenKeys.at(-1)).toEqual([
+    'settings',
+    'vendors',
+    'entries',
+  ]);
 });
 
 test('deleting the only entry clears the last entry date', async () => {

@@ -72,20 +72,33 @@ function pagesOf(list, records) {
 }
 
 /** The keys and values of Sharma Traders' book with these ledgers. */
-export function storedBook(ledgers = []) {
+export function storedBook(ledgers = [], fields = {}) {
+  const vendors = ledgers.map(({ vendor = aVendor() }) => vendor);
+  const entries = ledgers.flatMap(ledger => ledger.entries ?? []);
   const settings = {
     businessName: 'Sharma Traders',
     currency: 'INR',
     createdAt: LONG_AGO,
-    schemaVersion: 1,
+    lastBackupAt: null,
+    schemaVersion: 2,
+    vendorCount: vendors.length,
+    entryCount: entries.length,
+    ...fields,
   };
-  const vendors = ledgers.map(({ vendor = aVendor() }) => vendor);
-  const entries = ledgers.flatMap(ledger => ledger.entries ?? []);
   return Object.fromEntries([
     ['settings', JSON.stringify(settings)],
     ...pagesOf('vendors', vendors),
     ...pagesOf('entries', entries),
   ]);
+}
+
+export function storedInFormat1(ledgers) {
+  return storedBook(ledgers, {
+    schemaVersion: 1,
+    lastBackupAt: undefined,
+    vendorCount: undefined,
+    entryCount: undefined,
+  });
 }
 
 export function aStatement({ vendor = aVendor(), entries = [] }, source = {}) {

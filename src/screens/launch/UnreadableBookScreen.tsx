@@ -3,7 +3,7 @@ import { FaultScreen } from '../../components/layout/FaultScreen';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
-import type { BookProblem } from '../../state/storage/UnreadableBookError';
+import type { BookProblem } from '../../state/storage/format';
 import { openBook } from '../../state/thunks/launch';
 
 const EXPLANATIONS: Record<BookProblem, { title: string; message: string }> = {

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { applyChange, type Change } from '../../domain/applyChange';
 import type { Book } from '../../domain/records';
-import type { BookProblem } from '../storage/UnreadableBookError';
+import type { BookProblem } from '../storage/format';
 
 interface BookState extends Book {
   status: 'unopened' | 'opening' | 'open' | BookProblem;

@@ -2,12 +2,12 @@ import type { Change } from '../../domain/applyChange';
 import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
 import {
-  NOTHING_STORED,
-  SCHEMA_VERSION,
+  countsOf,
+  NO_PAGES,
   SETTINGS_KEY,
-  type StoredBook,
+  settingsToJson,
+  type StoredPages,
 } from './format';
-import { groupIntoLedgers } from './groupIntoLedgers';
 import { changedPages, pageOf, type Page } from './pages';
 import { entryPagesAfter, vendorPagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
@@ -26,39 +26,37 @@ function withFirstPage<Item>(pages: Page<Item>[]): Page<Item>[] {
 }
 
 export function createBookStorage(storage: Storage): BookStorage {
-  let stored = NOTHING_STORED;
+  let stored = NO_PAGES;
 
   return {
     async read() {
-      stored = await readStoredBook(storage);
-      return { settings: stored.settings, ledgers: groupIntoLedgers(stored) };
+      const { book, pages } = await readStoredBook(storage);
+      stored = pages;
+      return book;
     },
 
-    async write(change, { ledgers }) {
-      const next: StoredBook = {
-        settings: change.settings ?? stored.settings,
+    async write(change, book) {
+      const settings = change.settings ?? book.settings;
+      if (!settings) {
+        throw new Error('The book has not been set up');
+      }
+      const next: StoredPages = {
         vendors: withFirstPage(vendorPagesAfter(stored.vendors, change)),
         entries: withFirstPage(
-          entryPagesAfter(stored.entries, change, ledgers),
+          entryPagesAfter(stored.entries, change, book.ledgers),
         ),
       };
-      const values = {
+      await storage.setMany({
+        [SETTINGS_KEY]: settingsToJson(settings, countsOf(next)),
         ...changedPages('vendors', stored.vendors, next.vendors),
         ...changedPages('entries', stored.entries, next.entries),
-      };
-      if (change.settings) {
-        values[SETTINGS_KEY] = JSON.stringify({
-          ...change.settings,
-          schemaVersion: SCHEMA_VERSION,
-        });
-      }
-      await storage.setMany(values);
+      });
       stored = next;
     },
 
     async clear() {
       await storage.clear();
-      stored = NOTHING_STORED;
+      stored = NO_PAGES;
     },
   };
 }

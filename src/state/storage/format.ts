@@ -1,86 +1,80 @@
-import {
-  ENTRY_TYPES,
-  type Entry,
-  type Settings,
-  type Vendor,
-} from '../../domain/records';
-import type { Page } from './pages';
+import type { Entry, Settings, Vendor } from '../../domain/records';
+import { countItems, type Page } from './pages';
+import { hasCounts, isObject, isSettings, type Counts } from './recordGuards';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 export const SETTINGS_KEY = 'settings';
 
-/** The book as it lies in storage. */
-export interface StoredBook {
-  settings: Settings | null;
+export type BookProblem =
+  'readFailed' | 'damaged' | 'incomplete' | 'newerVersion';
+
+export class UnreadableBookError extends Error {
+  problem: BookProblem;
+
+  constructor(problem: BookProblem) {
+    super(`The book cannot be opened: ${problem}`);
+    this.problem = problem;
+  }
+}
+
+export interface StoredPages {
   vendors: Page<Vendor>[];
   entries: Page<Entry>[];
 }
 
-export const NOTHING_STORED: StoredBook = {
-  settings: null,
-  vendors: [],
-  entries: [],
-};
+export const NO_PAGES: StoredPages = { vendors: [], entries: [] };
 
-// These guards check fields and types only, never a form's rules. They are
-// plain functions because a schema library would triple the launch time.
-
-const KNOWN_TYPES = new Set<unknown>(ENTRY_TYPES);
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
+/** What the settings key holds. */
+interface StoredSettings {
+  settings: Settings;
+  /** Null in format 1. */
+  counts: Counts | null;
 }
 
-function isDay(value: unknown): boolean {
-  return typeof value === 'string' && value.length === 10 && value[4] === '-';
+export function countsOf({ vendors, entries }: StoredPages): Counts {
+  return { vendorCount: countItems(vendors), entryCount: countItems(entries) };
 }
 
-export function isFromNewerApp(settings: unknown): boolean {
-  return (
-    isObject(settings) &&
-    typeof settings.schemaVersion === 'number' &&
-    settings.schemaVersion > SCHEMA_VERSION
-  );
+export function parseValue(json: string | null): unknown {
+  try {
+    return JSON.parse(json ?? '');
+  } catch {
+    throw new UnreadableBookError('damaged');
+  }
 }
 
-export function isSettings(value: unknown): value is Settings {
-  return (
-    isObject(value) &&
-    typeof value.businessName === 'string' &&
-    typeof value.currency === 'string' &&
-    /^[A-Z]{3}$/.test(value.currency) &&
-    typeof value.createdAt === 'string' &&
-    value.schemaVersion === SCHEMA_VERSION
-  );
+export function settingsToJson(
+  settings: Settings,
+  { vendorCount, entryCount }: Counts,
+): string {
+  return JSON.stringify({
+    ...settings,
+    schemaVersion: SCHEMA_VERSION,
+    vendorCount,
+    entryCount,
+  });
 }
 
-export function isVendor(value: unknown): value is Vendor {
-  return (
-    isObject(value) &&
-    typeof value.id === 'string' &&
-    typeof value.name === 'string' &&
-    (value.phone === null || typeof value.phone === 'string') &&
-    (value.note === null || typeof value.note === 'string') &&
-    Number.isSafeInteger(value.openingBalanceMinor) &&
-    typeof value.createdAt === 'string' &&
-    typeof value.updatedAt === 'string' &&
-    (value.lastEntryAt === null || isDay(value.lastEntryAt))
-  );
-}
+export function settingsFromJson(json: string | null): StoredSettings {
+  const value = parseValue(json);
+  if (!isObject(value)) {
+    throw new UnreadableBookError('damaged');
+  }
+  const { schemaVersion, vendorCount, entryCount, ...settings } = value;
+  const counts = { vendorCount, entryCount };
+  const fromFormat1 = { ...settings, lastBackupAt: null };
 
-export function isEntry(value: unknown): value is Entry {
-  return (
-    isObject(value) &&
-    typeof value.id === 'string' &&
-    typeof value.vendorId === 'string' &&
-    KNOWN_TYPES.has(value.type) &&
-    typeof value.amountMinor === 'number' &&
-    Number.isSafeInteger(value.amountMinor) &&
-    value.amountMinor > 0 &&
-    isDay(value.date) &&
-    (value.note === null || typeof value.note === 'string') &&
-    (value.reference === null || typeof value.reference === 'string') &&
-    typeof value.createdAt === 'string' &&
-    typeof value.updatedAt === 'string'
+  if (
+    schemaVersion === SCHEMA_VERSION &&
+    isSettings(settings) &&
+    hasCounts(counts)
+  ) {
+    return { settings, counts };
+  }
+  if (schemaVersion === 1 && isSettings(fromFormat1)) {
+    return { settings: fromFormat1, counts: null };
+  }
+  throw new UnreadableBookError(
+    Number(schemaVersion) > SCHEMA_VERSION ? 'newerVersion' : 'damaged',
   );
 }

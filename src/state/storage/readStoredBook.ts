@@ -1,40 +1,20 @@
 import { inBatchesOf } from '../../domain/lists';
-import type { Settings } from '../../domain/records';
+import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
 import {
-  isEntry,
-  isFromNewerApp,
-  isSettings,
-  isVendor,
-  NOTHING_STORED,
+  NO_PAGES,
+  parseValue,
   SETTINGS_KEY,
-  type StoredBook,
+  settingsFromJson,
+  UnreadableBookError,
+  type StoredPages,
 } from './format';
 import { pageKey, pageOf, type ListName, type Page } from './pages';
-import { UnreadableBookError } from './UnreadableBookError';
+import { isEntry, isVendor } from './recordGuards';
+import { wholeLedgers } from './wholeLedgers';
 
 // Well under Android's 999, and few enough that the raw text stays small.
 const KEYS_PER_READ = 25;
-
-function parse(json: string | null): unknown {
-  try {
-    return JSON.parse(json ?? '');
-  } catch {
-    throw new UnreadableBookError('damaged');
-  }
-}
-
-async function readSettings(storage: Storage): Promise<Settings> {
-  const values = await storage.getMany([SETTINGS_KEY]);
-  const settings = parse(values[SETTINGS_KEY]);
-  if (isFromNewerApp(settings)) {
-    throw new UnreadableBookError('newerVersion');
-  }
-  if (!isSettings(settings)) {
-    throw new UnreadableBookError('damaged');
-  }
-  return settings;
-}
 
 function pageKeysOf(list: ListName, storedKeys: string[]): string[] {
   const found = new Set(storedKeys.filter(key => key.split('.')[0] === list));
@@ -54,7 +34,7 @@ async function readPages<Item extends { id: string }>(
   for (const batch of inBatchesOf(KEYS_PER_READ, keys)) {
     const values = await storage.getMany(batch);
     for (const key of batch) {
-      const page = parse(values[key]);
+      const page = parseValue(values[key]);
       if (!Array.isArray(page) || !page.every(isItem)) {
         throw new UnreadableBookError('damaged');
       }
@@ -65,14 +45,19 @@ async function readPages<Item extends { id: string }>(
 }
 
 /** Gives the whole book or throws. Bad data never counts as an empty book. */
-export async function readStoredBook(storage: Storage): Promise<StoredBook> {
+export async function readStoredBook(
+  storage: Storage,
+): Promise<{ book: Book; pages: StoredPages }> {
   const keys = await storage.getAllKeys();
   if (keys.length === 0) {
-    return NOTHING_STORED;
+    return { book: { settings: null, ledgers: {} }, pages: NO_PAGES };
   }
-  return {
-    settings: keys.includes(SETTINGS_KEY) ? await readSettings(storage) : null,
+  const { settings, counts } = keys.includes(SETTINGS_KEY)
+    ? settingsFromJson((await storage.getMany([SETTINGS_KEY]))[SETTINGS_KEY])
+    : { settings: null, counts: null };
+  const pages = {
     vendors: await readPages(storage, pageKeysOf('vendors', keys), isVendor),
     entries: await readPages(storage, pageKeysOf('entries', keys), isEntry),
   };
+  return { book: { settings, ledgers: wholeLedgers(pages, counts) }, pages };
 }

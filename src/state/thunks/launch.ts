@@ -1,5 +1,5 @@
 import { book } from '../slices/book';
-import { UnreadableBookError } from '../storage/UnreadableBookError';
+import { UnreadableBookError } from '../storage/format';
 import type { Thunk } from '../store';
 
 /** Reads the book. What went wrong, if anything, becomes the book's status. */

@@ -35,13 +35,13 @@ export const VendorCard = memo(function VendorCardBody({
 }: {
   standing: VendorStanding;
 }): ReactNode {
-  const { vendor, balanceMinor } = standing;
+  const { vendor, balanceMinor, lastEntryDay } = standing;
   const isCramped = useIsCramped();
   const money = useMoney();
   const openScreen = useOpenScreen();
   const roomForName = useScaledBasis(96);
   const tone = balanceTone(balanceMinor);
-  const lastEntry = vendor.lastEntryAt && formatDay(vendor.lastEntryAt);
+  const lastEntry = lastEntryDay && formatDay(lastEntryDay);
   const spokenActivity = lastEntry
     ? `last entry ${lastEntry}`
     : 'no entries yet';
