@@ -48,3 +48,22 @@ export function applyChange(book: Book, change: Change): Book {
   }
   return { settings: change.settings ?? book.settings, ledgers };
 }
+
+function isSame(a: object | null | undefined, b: object): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** Whether a book that was read from storage has had this change. */
+export function holdsChange(book: Book, change: Change): boolean {
+  const stored = new Map<string, Vendor | Entry>();
+  for (const { vendor, entries } of Object.values(book.ledgers)) {
+    [vendor, ...entries].forEach(record => stored.set(record.id, record));
+  }
+  const put = [...change.putVendors, ...change.putEntries];
+  const removed = [...change.removeVendorIds, ...change.removeEntryIds];
+  return (
+    (!change.settings || isSame(book.settings, change.settings)) &&
+    put.every(record => isSame(stored.get(record.id), record)) &&
+    removed.every(id => !stored.has(id))
+  );
+}

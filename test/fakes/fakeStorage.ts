@@ -17,6 +17,7 @@ export function createFakeStorage(initialValues = {}) {
   const writtenKeys = [];
   const nextRead = createNextCall();
   const nextWrite = createNextCall();
+  const nextReply = createNextCall();
 
   return {
     values,
@@ -24,6 +25,8 @@ export function createFakeStorage(initialValues = {}) {
     writtenKeys,
     nextRead,
     nextWrite,
+    /** Comes once a write is stored, as when Android fails to read it back. */
+    nextReply,
     async getAllKeys() {
       return [...values.keys()].sort();
     },
@@ -39,10 +42,12 @@ export function createFakeStorage(initialValues = {}) {
       refuseAsAndroidDoes(Object.values(changed));
       Object.entries(changed).forEach(([key, value]) => values.set(key, value));
       writtenKeys.push(Object.keys(changed));
+      await nextReply.happen();
     },
     async clear() {
       await nextWrite.happen();
       values.clear();
+      await nextReply.happen();
     },
   };
 }

@@ -64,7 +64,7 @@ const anySteps = fc.array(
     entryPlace: fc.integer({ min: -6, max: -1 }),
     minor: fc.integer({ min: 1, max: 99_999_999_999 }),
     day: fc.constantFrom('2026-06-14', '2026-06-15', '2026-06-16'),
-    write: fc.constantFrom('works', 'works', 'fails'),
+    write: fc.constantFrom('works', 'works', 'fails', 'worksButRejects'),
   }),
   { minLength: 10, maxLength: 25 },
 );
@@ -94,6 +94,9 @@ async function play(steps) {
       vendor: vendors.at(step.vendorPlace),
     });
 
+    if (step.write === 'worksButRejects') {
+      phone.storage.nextReply.fail();
+    }
     if (step.write === 'fails') {
       phone.storage.nextWrite.fail();
     } else {

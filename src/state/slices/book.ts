@@ -10,11 +10,14 @@ import type { BookProblem } from '../storage/format';
 
 interface BookState extends Book {
   status: 'unopened' | 'opening' | 'open' | BookProblem;
+  /** A write was rejected, so storage may differ from this until it is read again. */
+  isInDoubt: boolean;
   isBeingDeleted: boolean;
 }
 
 const initialState: BookState = {
   status: 'unopened',
+  isInDoubt: false,
   isBeingDeleted: false,
   settings: null,
   ledgers: {},
@@ -35,6 +38,10 @@ export const book = createSlice({
     opened(state, { payload }: PayloadAction<Book>) {
       hold(state, payload);
       state.status = 'open';
+      state.isInDoubt = false;
+    },
+    doubted(state) {
+      state.isInDoubt = true;
     },
     foundUnreadable(state, { payload }: PayloadAction<BookProblem>) {
       state.status = payload;

@@ -1,23 +1,47 @@
-import type { Change } from '../../domain/applyChange';
+import { holdsChange, type Change } from '../../domain/applyChange';
 import type { Book } from '../../domain/records';
 import { selectIsBookUsable } from '../selectors/book';
 import { book } from '../slices/book';
 import type { Thunk } from '../store';
+
+/** A write can be stored and still reject, so after one, storage has the last word. */
+export function readAgain(): Thunk<Book> {
+  return async (dispatch, _getState, { bookStorage }) => {
+    dispatch(book.actions.doubted());
+    const stored = await bookStorage.read();
+    dispatch(book.actions.opened(stored));
+    return stored;
+  };
+}
+
+function commit(change: Change): Thunk {
+  return async (dispatch, getState, { bookStorage }) => {
+    try {
+      await bookStorage.write(change, getState().book);
+    } catch (error) {
+      if (holdsChange(await dispatch(readAgain()), change)) {
+        return;
+      }
+      throw error;
+    }
+    dispatch(book.actions.changed(change));
+  };
+}
 
 /**
  * The one way to change the book. Each change builds on those before it, and is
  * stored first and shown after. If it is not stored, the thunk rejects.
  */
 export function changeBook(build: (before: Book) => Change): Thunk {
-  return async (dispatch, getState, { bookStorage, storageQueue }) => {
+  return async (dispatch, getState, { storageQueue }) => {
     if (!selectIsBookUsable(getState())) {
       throw new Error('The book is not open for changes');
     }
     await storageQueue(async () => {
-      const before = getState().book;
-      const change = build(before);
-      await bookStorage.write(change, before);
-      dispatch(book.actions.changed(change));
+      if (getState().book.isInDoubt) {
+        await dispatch(readAgain());
+      }
+      await dispatch(commit(build(getState().book)));
     });
   };
 }
