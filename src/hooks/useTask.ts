@@ -3,7 +3,7 @@ import { showError } from '../services/toasts';
 
 interface Task {
   isBusy: boolean;
-  run: (work: () => Promise<void>) => Promise<void>;
+  run: (work: () => Promise<unknown>) => Promise<void>;
 }
 
 /** A button's slow work: a second tap is ignored, and a failure shows a toast. */
@@ -12,7 +12,7 @@ export function useTask(failureMessage: string): Task {
   // State alone would let in a second tap that lands before the next render.
   const isRunning = useRef(false);
 
-  async function run(work: () => Promise<void>): Promise<void> {
+  async function run(work: () => Promise<unknown>): Promise<void> {
     if (isRunning.current) {
       return;
     }

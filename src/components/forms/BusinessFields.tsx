@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { CURRENCIES } from '../../domain/currencies';
 import type { SettingsDraft } from '../../domain/records';
+import type { FormControl } from '../../hooks/useRecordForm';
 import { PickerField } from './PickerField';
 import { TextField } from './TextField';
 
 export function BusinessFields({
   control,
 }: {
-  control: Control<SettingsDraft>;
+  control: FormControl<SettingsDraft>;
 }): ReactNode {
   const { field: currency } = useController({ control, name: 'currency' });
   return (

@@ -1,11 +1,11 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import {
   useController,
-  type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { FormControl } from '../../hooks/useRecordForm';
 import { MAX_TEXT_SCALE } from '../../theme/textStyles';
 import { useAppTheme } from '../../theme/themes';
 import { KeepInViewContext } from '../layout/ScrollBody';
@@ -13,7 +13,7 @@ import { Field } from './Field';
 import { fieldStyles } from './fieldStyles';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
-  control: Control<Values>;
+  control: FormControl<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
   optional?: boolean;

@@ -18,15 +18,8 @@ import { useEntryForm, type EntryTarget } from './useEntryForm';
 
 function EntryForm(target: EntryTarget): ReactNode {
   const { ledger } = target;
-  const {
-    form,
-    stored,
-    isSaving,
-    isFinished,
-    save,
-    saveAndAddAnother,
-    remove,
-  } = useEntryForm(target);
+  const { form, stored, isSaving, isClosing, save, saveAndAddAnother, remove } =
+    useEntryForm(target);
   const { control } = form;
   const title = `${stored ? 'Edit' : 'New'} ${form.watch('type')}`;
 
@@ -75,7 +68,7 @@ function EntryForm(target: EntryTarget): ReactNode {
       <LeaveGuard
         hasChanges={form.formState.isDirty}
         isSaving={isSaving}
-        isFinished={isFinished}
+        isClosing={isClosing}
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { useRecordForm } from '../../components/forms/useRecordForm';
 import { findEntry } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
 import { latestEntryDate } from '../../domain/fieldRules';
@@ -15,6 +14,7 @@ import type {
   Ledger,
 } from '../../domain/records';
 import { nameEntry } from '../../domain/wording';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { showSuccess } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
 import { spotlight } from '../../state/slices/spotlight';
@@ -27,11 +27,11 @@ export interface EntryTarget {
 }
 
 interface EntryForm {
-  form: UseFormReturn<EntryValues>;
+  form: UseFormReturn<EntryValues, unknown, unknown>;
   /** The entry being edited, as it was when the form opened. */
   stored: Entry | undefined;
   isSaving: boolean;
-  isFinished: boolean;
+  isClosing: () => boolean;
   save: () => void;
   saveAndAddAnother: () => void;
   remove: (entry: Entry) => Promise<void>;
@@ -76,7 +76,7 @@ export function useEntryForm({
   const [stored] = useState(() =>
     entryId ? findEntry(ledger, entryId) : undefined,
   );
-  const { form, isSaving, isFinished, submit, finish } = useRecordForm(
+  const { form, isSaving, isClosing, submit, close } = useRecordForm(
     () =>
       stored
         ? valuesOf(stored, money)
@@ -92,7 +92,7 @@ export function useEntryForm({
 
   async function storeAndClose(draft: EntryDraft): Promise<void> {
     await store(draft);
-    finish();
+    close();
   }
 
   /** Clears first, so that no digit of the next bill is lost to a slow write. */
@@ -114,14 +114,14 @@ export function useEntryForm({
   async function remove(entry: Entry): Promise<void> {
     await dispatch(deleteEntry(entry));
     showSuccess('Entry deleted');
-    finish();
+    close();
   }
 
   return {
     form,
     stored,
     isSaving,
-    isFinished,
+    isClosing,
     save: () => submit(storeAndClose),
     saveAndAddAnother: () => submit(storeAndClear),
     remove,

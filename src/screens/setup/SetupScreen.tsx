@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BusinessFields } from '../../components/forms/BusinessFields';
-import { useRecordForm } from '../../components/forms/useRecordForm';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { Glyph } from '../../components/ui/Glyph';
 import { Panel } from '../../components/ui/Panel';
 import { DEFAULT_CURRENCY } from '../../domain/currencies';
 import { checkSettings } from '../../domain/formRules';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useStoreDispatch } from '../../state/hooks';
 import { saveSettings } from '../../state/thunks/changes';
 import { space } from '../../theme/sizes';

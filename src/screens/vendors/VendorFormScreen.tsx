@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { TextField } from '../../components/forms/TextField';
-import { useRecordForm } from '../../components/forms/useRecordForm';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
@@ -11,6 +10,7 @@ import { Panel } from '../../components/ui/Panel';
 import { checkVendor, type VendorValues } from '../../domain/formRules';
 import { toFieldText, type MoneyFormat } from '../../domain/money';
 import type { Vendor, VendorDraft } from '../../domain/records';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { RouteProps } from '../../navigation/routeParams';
 import { showSuccess } from '../../services/toasts';
 import {
@@ -45,7 +45,7 @@ export function VendorFormScreen({
   const money = useMoney();
   const ledgers = useStoreSelector(selectLedgers);
   const stored = vendorId ? ledgers[vendorId]?.vendor : undefined;
-  const { form, isSaving, isFinished, submit, finish } = useRecordForm(
+  const { form, isSaving, isClosing, submit, close } = useRecordForm(
     () => startingValues(stored, money),
     (values: VendorValues) => checkVendor(values, money, ledgers),
   );
@@ -54,7 +54,7 @@ export function VendorFormScreen({
   async function save(draft: VendorDraft): Promise<void> {
     await dispatch(saveVendor(draft));
     showSuccess(`Saved ${draft.name}`);
-    finish();
+    close();
   }
 
   return (
@@ -104,7 +104,7 @@ export function VendorFormScreen({
       <LeaveGuard
         hasChanges={form.formState.isDirty}
         isSaving={isSaving}
-        isFinished={isFinished}
+        isClosing={isClosing}
       />
     </Screen>
   );

@@ -17,7 +17,7 @@ import { maxScaleOf, textStyles } from '../../../theme/textStyles';
 import { balanceTone } from '../../../theme/tones';
 
 interface AmountFieldProps {
-  form: UseFormReturn<EntryValues>;
+  form: UseFormReturn<EntryValues, unknown, unknown>;
   ledger: Ledger;
   autoFocus: boolean;
 }

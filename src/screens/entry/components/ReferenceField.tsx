@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { TextField } from '../../../components/forms/TextField';
 import type { EntryValues } from '../../../domain/formRules';
 import type { Ledger } from '../../../domain/records';
 import { nameEntry } from '../../../domain/wording';
+import type { FormControl } from '../../../hooks/useRecordForm';
 import { useMoney } from '../../../state/hooks';
 import { selectRepeatedBill } from '../../../state/selectors/entries';
 
 interface ReferenceFieldProps {
-  control: Control<EntryValues>;
+  control: FormControl<EntryValues>;
   ledger: Ledger;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { DayField } from '../../../components/forms/DayField';
 import { PickerField } from '../../../components/forms/PickerField';
 import { WrapRow } from '../../../components/layout/WrapRow';
@@ -9,9 +9,10 @@ import type { EntryValues } from '../../../domain/formRules';
 import type { Day } from '../../../domain/records';
 import { TYPE_CHOICES } from '../../../domain/wording';
 import { useScaledBasis } from '../../../hooks/textSize';
+import type { FormControl } from '../../../hooks/useRecordForm';
 
 interface TypeAndDateFieldsProps {
-  control: Control<EntryValues>;
+  control: FormControl<EntryValues>;
   storedDate: Day | undefined;
 }
 

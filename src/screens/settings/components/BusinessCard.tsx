@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { BusinessFields } from '../../../components/forms/BusinessFields';
 import { LeaveGuard } from '../../../components/forms/LeaveGuard';
-import { useRecordForm } from '../../../components/forms/useRecordForm';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { checkSettings } from '../../../domain/formRules';
 import type { SettingsDraft } from '../../../domain/records';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { showSuccess } from '../../../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../../../state/hooks';
 import {
@@ -23,7 +23,7 @@ export function BusinessCard(): ReactNode {
   const currency = useStoreSelector(selectCurrency);
   const hasVendors = useStoreSelector(selectVendorCount) > 0;
   const [isAsking, setAsking] = useState(false);
-  const { form, isSaving, submit } = useRecordForm(
+  const { form, isSaving, isClosing, submit } = useRecordForm(
     () => ({ businessName, currency }),
     checkSettings,
   );
@@ -63,7 +63,11 @@ export function BusinessCard(): ReactNode {
           onCancel={() => setAsking(false)}
         />
       )}
-      <LeaveGuard hasChanges={form.formState.isDirty} isSaving={isSaving} />
+      <LeaveGuard
+        hasChanges={form.formState.isDirty}
+        isSaving={isSaving}
+        isClosing={isClosing}
+      />
     </TitledCard>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import type { Choice } from '../../../components/forms/ChoicePills';
@@ -9,6 +9,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Glyph } from '../../../components/ui/Glyph';
 import { checkOpeningAmount } from '../../../domain/fieldRules';
 import type { VendorValues } from '../../../domain/formRules';
+import type { FormControl } from '../../../hooks/useRecordForm';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
@@ -77,7 +78,7 @@ function SideButtons({
 export function OpeningBalanceFields({
   control,
 }: {
-  control: Control<VendorValues>;
+  control: FormControl<VendorValues>;
 }): ReactNode {
   const money = useMoney();
   const { field: side } = useController({ control, name: 'openingSide' });
