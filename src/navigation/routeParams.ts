@@ -8,7 +8,8 @@ export type RouteParams = {
   Vendors: undefined;
   /** Edits the vendor, or adds one if there is no id. */
   VendorForm: { vendorId?: string };
-  Ledger: { vendorId: string };
+  /** Shows and marks the entry, which was just saved or found. */
+  Ledger: { vendorId: string; entryId?: string };
   /** Edits the entry, or adds one of the type if there is no id. */
   EntryForm: { vendorId: string; type: EntryType; entryId?: string };
   Statement: { vendorId: string; period: Period | null };

@@ -9,7 +9,6 @@ import {
 import type { Services } from '../services/services';
 import { createQueue, type Queue } from './queue';
 import { book } from './slices/book';
-import { spotlight } from './slices/spotlight';
 import { createBookStorage, type BookStorage } from './storage/bookStorage';
 
 interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
@@ -20,7 +19,7 @@ interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
 }
 
 // The locale is set when the store is made, and no action changes it.
-const reducer = combineSlices(book, spotlight, {
+const reducer = combineSlices(book, {
   locale: (locale: string = 'en') => locale,
 });
 

@@ -15,9 +15,9 @@ import type {
 } from '../../domain/records';
 import { nameEntry } from '../../domain/wording';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showSuccess } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
-import { spotlight } from '../../state/slices/spotlight';
 import { addEntries, deleteEntry, editEntry } from '../../state/thunks/changes';
 
 export interface EntryTarget {
@@ -72,6 +72,7 @@ export function useEntryForm({
 }: EntryTarget): EntryForm {
   const dispatch = useStoreDispatch();
   const money = useMoney();
+  const markInLedger = useMarkInLedger();
   const vendorId = ledger.vendor.id;
   const [stored] = useState(() =>
     entryId ? findEntry(ledger, entryId) : undefined,
@@ -87,7 +88,7 @@ export function useEntryForm({
 
   async function store(draft: EntryDraft): Promise<void> {
     await dispatch(stored ? editEntry(draft) : addEntries([draft]));
-    dispatch(spotlight.actions.aimed(draft.id));
+    markInLedger(draft.id);
   }
 
   async function storeAndClose(draft: EntryDraft): Promise<void> {

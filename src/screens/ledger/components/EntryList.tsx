@@ -10,9 +10,11 @@ import {
 } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
 import { useListedQuery } from '../../../hooks/useListedQuery';
+import { showSuccess } from '../../../services/toasts';
 import { useMoney } from '../../../state/hooks';
 import { selectListing } from '../../../state/selectors/entries';
-import { useSpotlight } from '../useSpotlight';
+import { useMark } from '../useMark';
+import { useRowScrolling } from '../useRowScrolling';
 import { EntryRow } from './EntryRow';
 import { ListTools } from './ListTools';
 import { OpeningRow } from './OpeningRow';
@@ -36,7 +38,8 @@ export function EntryList({
     [ledger, filter, listedQuery, money],
   );
   const { rows } = listing;
-  const { list, startIndex, markedId } = useSpotlight(rows);
+  const { list, startIndex, bringIntoView } = useRowScrolling(rows);
+  const markedId = useMark(pointOut);
   const { openingBalanceMinor } = ledger.vendor;
 
   const renderRow = useCallback(
@@ -49,6 +52,14 @@ export function EntryList({
     ),
     [rows, markedId],
   );
+
+  function pointOut(entryId: string): void {
+    if (rows.some(row => row.entry.id === entryId)) {
+      bringIntoView(entryId);
+    } else {
+      showSuccess('Saved. Your filter or search hides this entry.');
+    }
+  }
 
   function showAll(): void {
     setQuery('');

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { EntryCard } from '../../../components/lists/EntryCard';
 import type { Entry } from '../../../domain/records';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
-import { useStoreDispatch, useStoreSelector } from '../../../state/hooks';
+import { useStoreSelector } from '../../../state/hooks';
 import { selectLedger } from '../../../state/selectors/book';
-import { spotlight } from '../../../state/slices/spotlight';
 import { space } from '../../../theme/sizes';
 
 export const FoundEntry = memo(function FoundEntryBody({
@@ -13,15 +12,13 @@ export const FoundEntry = memo(function FoundEntryBody({
 }: {
   entry: Entry;
 }): ReactNode {
-  const dispatch = useStoreDispatch();
   const openScreen = useOpenScreen();
   const vendorName = useStoreSelector(
     state => selectLedger(state, entry.vendorId)?.vendor.name,
   );
 
   function showInLedger(): void {
-    dispatch(spotlight.actions.aimed(entry.id));
-    openScreen('Ledger', { vendorId: entry.vendorId });
+    openScreen('Ledger', { vendorId: entry.vendorId, entryId: entry.id });
   }
 
   return (
