@@ -1,25 +1,22 @@
 import { oldestFirst } from './entryOrder';
-import { groupBy } from './lists';
-import type { Entry } from './records';
+import type { Entry, Ledger } from './records';
 import { fold } from './text';
-
-/** A vendor's purchases that have a reference, by that reference folded. */
-type Bills = Map<string, Entry[]>;
-
-export function billsOf(entries: Entry[]): Bills {
-  const bills = entries.filter(
-    entry => entry.type === 'purchase' && entry.reference !== null,
-  );
-  return groupBy(bills, bill => fold(bill.reference ?? ''));
-}
 
 /** The first other purchase with this reference: is a bill being entered twice? */
 export function findRepeatedBill(
-  bills: Bills,
+  { entries }: Ledger,
   entryId: string,
   reference: string,
 ): Entry | undefined {
-  return oldestFirst(bills.get(fold(reference)) ?? []).find(
-    bill => bill.id !== entryId,
+  const wanted = fold(reference);
+  if (wanted === '') {
+    return undefined;
+  }
+  const bills = entries.filter(
+    entry =>
+      entry.type === 'purchase' &&
+      entry.id !== entryId &&
+      fold(entry.reference ?? '') === wanted,
   );
+  return oldestFirst(bills)[0];
 }

@@ -1,9 +1,10 @@
-import { totalsOf, type LedgerRow, type Totals } from './balances';
+import { rowsOf, totalsOf, type LedgerRow, type Totals } from './balances';
 import { formatDay } from './days';
+import { lastDayOf } from './entryOrder';
 import { MAX_STATEMENT_ROWS } from './limits';
 import type { MoneyFormat } from './money';
 import { formatPeriod, isWithin, type Period } from './periods';
-import type { Day, Vendor } from './records';
+import type { Day, Ledger } from './records';
 import { isolate } from './text';
 import type { AmountSentence } from './wording';
 
@@ -24,23 +25,23 @@ export interface Statement {
 
 interface StatementSource {
   businessName: string;
-  vendor: Vendor;
-  /** The whole ledger, oldest first. */
-  allRows: LedgerRow[];
+  ledger: Ledger;
   period: Period | null;
   today: Day;
 }
 
 export const NO_TRANSACTIONS = 'No transactions in this period';
 
-function asOfDay({ allRows, period, today }: StatementSource): Day {
-  const lastEntryDay = allRows.at(-1)?.entry.date ?? today;
+function asOfDay({ ledger, period, today }: StatementSource): Day {
+  const lastEntryDay = lastDayOf(ledger.entries) ?? today;
   const lastKnownDay = lastEntryDay > today ? lastEntryDay : today;
   return period && period.to < lastKnownDay ? period.to : lastKnownDay;
 }
 
 export function buildStatement(source: StatementSource): Statement {
-  const { businessName, vendor, allRows, period } = source;
+  const { businessName, ledger, period } = source;
+  const { vendor } = ledger;
+  const allRows = rowsOf(ledger);
   const earlier = period
     ? allRows.filter(row => row.entry.date < period.from)
     : [];

@@ -1,4 +1,3 @@
-import { rowsOf } from '../../src/domain/balances';
 import { createMoneyFormat } from '../../src/domain/money';
 import { buildStatement } from '../../src/domain/statement';
 
@@ -104,8 +103,7 @@ export function storedInFormat1(ledgers) {
 export function aStatement({ vendor = aVendor(), entries = [] }, source = {}) {
   return buildStatement({
     businessName: 'Sharma Traders',
-    vendor,
-    allRows: rowsOf({ vendor, entries }),
+    ledger: { vendor, entries },
     period: null,
     today: '2027-01-07',
     ...source,

@@ -10,13 +10,12 @@ import { currentDay } from '../../domain/days';
 import { MAX_STATEMENT_ROWS } from '../../domain/limits';
 import { isBackwards, type Period } from '../../domain/periods';
 import type { Ledger } from '../../domain/records';
-import { isTooLong } from '../../domain/statement';
+import { buildStatement, isTooLong } from '../../domain/statement';
 import { countOfEntries, formatCount } from '../../domain/wording';
 import { useIsCramped } from '../../hooks/textSize';
 import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger, useMoney, useStoreSelector } from '../../state/hooks';
 import { selectBusinessName } from '../../state/selectors/book';
-import { selectStatement } from '../../state/selectors/entries';
 import { PdfButtons } from './components/PdfButtons';
 import { StatementList } from './components/StatementList';
 import { WhoOwesWhom } from './components/WhoOwesWhom';
@@ -34,7 +33,7 @@ function StatementPreview({
   const businessName = useStoreSelector(selectBusinessName);
   const [period, setPeriod] = useState(startingPeriod);
   const statement = useMemo(
-    () => selectStatement(ledger, businessName, period, currentDay()),
+    () => buildStatement({ ledger, businessName, period, today: currentDay() }),
     [ledger, businessName, period],
   );
   const canShow = !isBackwards(period) && !isTooLong(statement);
@@ -47,7 +46,7 @@ function StatementPreview({
   function writePdf(setup: PageSetup): PrintJob {
     const today = currentDay();
     return statementDocument(
-      selectStatement(ledger, businessName, period, today),
+      buildStatement({ ledger, businessName, period, today }),
       money,
       today,
       setup,

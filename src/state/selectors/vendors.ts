@@ -1,35 +1,28 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Ledgers } from '../../domain/records';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   payablesOf,
   sortByName,
   sortByRecent,
   standingOf,
-  type Payables,
-  type VendorOrder,
   type VendorStanding,
 } from '../../domain/vendorList';
-import type { RootState } from '../store';
 import { selectCollator, selectLedgers } from './book';
 
-// A change replaces one ledger, so only that vendor is added up again.
-export const selectStanding = weakMapMemoize(standingOf);
+// A change replaces only the ledgers that it touches, so only those are added up again.
+const cachedStandingOf = weakMapMemoize(standingOf);
 
-const standings = weakMapMemoize((ledgers: Ledgers) =>
-  Object.values(ledgers).map(ledger => selectStanding(ledger)),
+const selectStandings = createSelector([selectLedgers], ledgers =>
+  Object.values(ledgers).map(ledger => cachedStandingOf(ledger)),
 );
-const payables = weakMapMemoize(payablesOf);
-const byRecent = weakMapMemoize(sortByRecent);
-const byName = weakMapMemoize(sortByName<VendorStanding>);
 
-export function selectPayables(state: RootState): Payables {
-  return payables(standings(selectLedgers(state)));
-}
+export const selectPayables = createSelector([selectStandings], payablesOf);
 
-export function selectSortedVendors(
-  state: RootState,
-  order: VendorOrder,
-): VendorStanding[] {
-  const all = standings(selectLedgers(state));
-  return order === 'name' ? byName(all, selectCollator(state)) : byRecent(all);
-}
+export const selectVendorsByRecent = createSelector(
+  [selectStandings],
+  sortByRecent,
+);
+
+export const selectVendorsByName = createSelector(
+  [selectStandings, selectCollator],
+  sortByName<VendorStanding>,
+);

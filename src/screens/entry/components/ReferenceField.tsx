@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { TextField } from '../../../components/forms/TextField';
 import type { EntryValues } from '../../../domain/formRules';
 import type { Ledger } from '../../../domain/records';
+import { findRepeatedBill } from '../../../domain/repeatedBill';
 import { nameEntry } from '../../../domain/wording';
 import type { FormControl } from '../../../hooks/useRecordForm';
 import { useMoney } from '../../../state/hooks';
-import { selectRepeatedBill } from '../../../state/selectors/entries';
 
 interface ReferenceFieldProps {
   control: FormControl<EntryValues>;
@@ -23,7 +23,7 @@ export function ReferenceField({
     name: ['id', 'type', 'reference'],
   });
   const earlier =
-    type === 'purchase' ? selectRepeatedBill(ledger, id, reference) : undefined;
+    type === 'purchase' ? findRepeatedBill(ledger, id, reference) : undefined;
   return (
     <TextField
       control={control}

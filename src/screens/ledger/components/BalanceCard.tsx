@@ -4,11 +4,11 @@ import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
 import { Pill } from '../../../components/ui/Pill';
+import { balanceOf } from '../../../domain/balances';
 import type { Ledger } from '../../../domain/records';
 import { balanceLabel, describeBalance } from '../../../domain/wording';
 import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
-import { selectStanding } from '../../../state/selectors/vendors';
 import { radius, space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
 import { balanceTone } from '../../../theme/tones';
@@ -25,7 +25,7 @@ export function BalanceCard({
 }: BalanceCardProps): ReactNode {
   const { palette } = useAppTheme();
   const money = useMoney();
-  const { balanceMinor } = selectStanding(ledger);
+  const balanceMinor = balanceOf(ledger);
   const tone = balanceTone(balanceMinor);
   // The menu leads to the statement too.
   const hasShortcut = !useIsCramped();

@@ -2,8 +2,9 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
-import type { LedgerRow } from '../../../domain/balances';
+import { rowsOf, type LedgerRow } from '../../../domain/balances';
 import {
+  listRows,
   monthHeading,
   NO_FILTER,
   type LedgerFilter,
@@ -12,7 +13,7 @@ import type { Ledger } from '../../../domain/records';
 import { useListedQuery } from '../../../hooks/useListedQuery';
 import { showSuccess } from '../../../services/toasts';
 import { useMoney } from '../../../state/hooks';
-import { selectListing } from '../../../state/selectors/entries';
+import { searchLedger } from '../../../state/selectors/search';
 import { useMark } from '../useMark';
 import { useRowScrolling } from '../useRowScrolling';
 import { EntryRow } from './EntryRow';
@@ -33,9 +34,10 @@ export function EntryList({
   const money = useMoney();
   const [query, setQuery] = useState('');
   const listedQuery = useListedQuery(query, ledger.entries.length) ?? '';
+  const allRows = useMemo(() => rowsOf(ledger), [ledger]);
   const listing = useMemo(
-    () => selectListing(ledger, filter, listedQuery, money),
-    [ledger, filter, listedQuery, money],
+    () => listRows(allRows, filter, searchLedger(ledger, listedQuery, money)),
+    [allRows, ledger, filter, listedQuery, money],
   );
   const { rows } = listing;
   const { list, startIndex, bringIntoView } = useRowScrolling(rows);

@@ -14,7 +14,7 @@ import type { Entry } from '../../../domain/records';
 import { countOfEntries } from '../../../domain/wording';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectEntryCount, selectLedgers } from '../../../state/selectors/book';
-import { selectFoundEntriesSince } from '../../../state/selectors/entries';
+import { selectFoundEntriesSince } from '../../../state/selectors/search';
 import { space } from '../../../theme/sizes';
 import { FoundEntry } from './FoundEntry';
 

@@ -9,7 +9,10 @@ import {
   type VendorStanding,
 } from '../../../domain/vendorList';
 import { useStoreSelector } from '../../../state/hooks';
-import { selectSortedVendors } from '../../../state/selectors/vendors';
+import {
+  selectVendorsByName,
+  selectVendorsByRecent,
+} from '../../../state/selectors/vendors';
 import { space } from '../../../theme/sizes';
 import { ADD_BUTTON_SIZE } from './AddVendorButton';
 import { VendorCard } from './VendorCard';
@@ -33,7 +36,9 @@ export const VendorList = memo(function VendorListBody({
   onQueryChange,
   onAddVendor,
 }: VendorListProps): ReactNode {
-  const all = useStoreSelector(state => selectSortedVendors(state, order));
+  const all = useStoreSelector(
+    order === 'name' ? selectVendorsByName : selectVendorsByRecent,
+  );
   const listed = useMemo(() => searchVendors(all, query), [all, query]);
   const list = useBackToTop<VendorStanding>(`${all.length} ${order} ${query}`);
 
