@@ -147,6 +147,11 @@ module.exports = {
           },
         ],
         'react-native/no-color-literals': 'error',
+        // Paper takes icons as functions, which it calls and never mounts.
+        'react/no-unstable-nested-components': [
+          'error',
+          { allowAsProps: true },
+        ],
       },
     },
     ...['app', ...FOLDERS].map(folder =>

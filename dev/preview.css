@@ -32,9 +32,22 @@ main {
   overflow: hidden;
 }
 
-/* Android's picker brings its own padding, and the browser's does not. */
+/* A phone draws no focus ring inside a field. */
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-web ignores the hitSlop that makes a chip's target 48 high. */
+[data-testid='chip'] {
+  margin-block: -8px !important;
+  padding-block: 8px !important;
+}
+
+/* Android's picker has padding of its own, and no border. */
 select {
   margin: 0 8px;
+  border: 0;
 }
 input[type='date'] {
   padding: 14px;

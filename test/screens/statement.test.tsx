@@ -56,7 +56,7 @@ describe('the preview', () => {
 
     await tap('Statement');
 
-    expect(control('Last month')).toBeChecked();
+    expect(control('Last month')).toBeSelected();
     expect(totals()).toEqual([
       'Total purchases ₹200.00',
       'Total payments ₹400.00',

@@ -1,11 +1,20 @@
 import fc from 'fast-check';
 import { format } from 'node:util';
+import { Platform } from 'react-native';
 import { setScreen } from '../support/phoneSettings';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Paper picks its animations by this, and Jest's React Native reports 0.
+jest
+  .spyOn(Platform, 'constants', 'get')
+  .mockReturnValue({
+    ...Platform.constants,
+    reactNativeVersion: { minor: 86 },
+  });
 
 fc.configureGlobal({ seed: 20270107, numRuns: 50 });
 

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/sizes';
 import { WrapRow } from '../layout/WrapRow';
 import { Pill } from '../ui/Pill';
 
@@ -11,24 +13,27 @@ interface ChoicePillsProps<Value> {
   choices: Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Leaves less room around each label. */
+  compact?: boolean;
 }
 
 export function ChoicePills<Value extends string>({
   choices,
   value,
   onChange,
+  compact,
 }: ChoicePillsProps<Value>): ReactNode {
   return (
-    <WrapRow of="pills" role="radiogroup">
+    <WrapRow of="pills" role="radiogroup" style={compact && styles.compact}>
       {choices.map(choice => {
         const isChosen = choice.value === value;
         return (
           <Pill
             key={choice.value}
-            role="radio"
-            aria-checked={isChosen}
+            accessibilityRole="radio"
+            selected={isChosen}
+            compact={compact}
             label={choice.label}
-            icon={isChosen ? 'check' : undefined}
             muted={!isChosen}
             onPress={() => onChange(choice.value)}
           />
@@ -37,3 +42,7 @@ export function ChoicePills<Value extends string>({
     </WrapRow>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { columnGap: space.xs },
+});

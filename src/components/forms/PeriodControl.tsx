@@ -40,7 +40,7 @@ export function PeriodControl({
 
   return (
     <View style={styles.control}>
-      <ChoicePills choices={CHOICES} value={preset} onChange={choose} />
+      <ChoicePills choices={CHOICES} value={preset} onChange={choose} compact />
       {preset === 'custom' && period && (
         <WrapRow of="blocks">
           <DayField

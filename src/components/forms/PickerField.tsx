@@ -122,6 +122,5 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    borderWidth: 0,
   },
 });

@@ -6,7 +6,8 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { FormControl } from '../../hooks/useRecordForm';
-import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+import { space, TOUCH_TARGET } from '../../theme/sizes';
+import { MAX_TEXT_SCALE, textStyles } from '../../theme/textStyles';
 import { useAppTheme } from '../../theme/themes';
 import { KeepInViewContext } from '../layout/ScrollBody';
 import { Field } from './Field';
@@ -77,7 +78,7 @@ export function TextField<Values extends FieldValues>({
           autoComplete="off"
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={palette.secondText}
-          style={[fieldStyles.input, { color: palette.text }, style]}
+          style={[styles.input, { color: palette.text }, style]}
           {...inputProps}
         />
         {accessory}
@@ -87,6 +88,13 @@ export function TextField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  input: {
+    ...textStyles.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: space.md,
+  },
   wrapping: { flexWrap: 'wrap' },
   // An outline thickens the border without moving what is inside it.
   focused: { outlineStyle: 'solid', outlineWidth: 1 },

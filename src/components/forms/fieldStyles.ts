@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
-import { textStyles } from '../../theme/textStyles';
+import { radius, TOUCH_TARGET } from '../../theme/sizes';
 
-/** The outline that text, date, picker and search fields share. */
+/** The outline that text, date and picker fields share. */
 export const fieldStyles = StyleSheet.create({
   outline: {
     minHeight: TOUCH_TARGET + 2,
@@ -13,13 +12,4 @@ export const fieldStyles = StyleSheet.create({
   },
   /** Keeps a ripple or a fill inside the round corners. */
   clipped: { overflow: 'hidden' },
-  input: {
-    ...textStyles.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    padding: space.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
 });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
-import { IconButton } from 'react-native-paper';
-import { space, TOUCH_TARGET } from '../../theme/sizes';
-import { MAX_TEXT_SCALE } from '../../theme/textStyles';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { IconButton, Searchbar } from 'react-native-paper';
+import { useIsCramped } from '../../hooks/textSize';
+import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
+import { MAX_TEXT_SCALE, textStyles } from '../../theme/textStyles';
 import { useAppTheme } from '../../theme/themes';
-import { fieldStyles } from '../forms/fieldStyles';
-import { Glyph } from '../ui/Glyph';
 
 interface SearchBoxProps {
   label: string;
@@ -26,43 +25,42 @@ export function SearchBox({
   children,
 }: SearchBoxProps): ReactNode {
   const { palette } = useAppTheme();
-  const colors = { backgroundColor: palette.card, borderColor: palette.border };
+  const isCramped = useIsCramped();
+  // Paper's own is smaller than a touch target, and is spoken even while hidden.
+  const clearButton = query !== '' && (
+    <IconButton
+      icon="close"
+      size={20}
+      accessibilityLabel="Clear text"
+      onPress={() => onChange('')}
+      style={styles.clear}
+    />
+  );
   return (
     <View style={[styles.row, style]}>
-      <View style={[fieldStyles.outline, styles.box, colors]}>
-        <Glyph name="magnify" tone="secondText" size={22} />
-        <TextInput
-          role="searchbox"
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={palette.secondText}
-          value={query}
-          onChangeText={onChange}
-          autoFocus={autoFocus}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[fieldStyles.input, styles.input, { color: palette.text }]}
-        />
-        {query !== '' && (
-          <IconButton
-            icon="close"
-            size={20}
-            accessibilityLabel="Clear text"
-            onPress={() => onChange('')}
-            style={styles.clear}
-          />
-        )}
-      </View>
+      <Searchbar
+        role="searchbox"
+        aria-label={label}
+        placeholder={isCramped ? 'Search' : label}
+        placeholderTextColor={palette.secondText}
+        value={query}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        right={() => clearButton}
+        style={[styles.box, { borderColor: palette.border }]}
+        inputStyle={[styles.input, { color: palette.text }]}
+      />
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  box: { flex: 1, paddingStart: space.md },
-  input: { paddingHorizontal: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  box: { flex: 1, borderRadius: radius.card, borderWidth: 1 },
+  input: { ...textStyles.body, minHeight: TOUCH_TARGET },
   clear: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
 });

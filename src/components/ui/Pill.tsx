@@ -1,66 +1,48 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Chip, type ChipProps } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
+import { MAX_TEXT_SCALE } from '../../theme/textStyles';
 import { useAppTheme } from '../../theme/themes';
-import { AppText } from './AppText';
-import { Glyph, type IconName } from './Glyph';
 
-interface PillProps extends AccessibilityProps {
+interface PillProps extends Omit<ChipProps, 'children'> {
+  /** A few words: a Chip has only one line. */
   label: string;
-  onPress: () => void;
-  icon?: IconName;
   muted?: boolean;
 }
 
-/** A chip 32 high inside a full touch target, which Paper's Chip lacks. */
-export function Pill({
-  label,
-  onPress,
-  icon,
-  muted,
-  ...accessibility
-}: PillProps): ReactNode {
+const HEIGHT = 32;
+const REST_OF_TARGET = (TOUCH_TARGET - HEIGHT) / 2;
+
+/** Paper's Chip in our colours, inside a full touch target. */
+export function Pill({ label, muted, compact, ...chip }: PillProps): ReactNode {
   const { palette } = useAppTheme();
-  const tone = muted ? 'text' : 'green';
-  const backgroundColor = muted ? palette.muted : palette.greenTint;
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={label}
-      {...accessibility}
-      onPress={onPress}
-      style={styles.target}
+    <Chip
+      accessibilityLabel={label}
+      selectedColor={muted ? palette.text : palette.green}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      hitSlop={{ top: REST_OF_TARGET, bottom: REST_OF_TARGET }}
+      compact
+      style={[
+        styles.chip,
+        { backgroundColor: muted ? palette.muted : palette.greenTint },
+      ]}
+      textStyle={[styles.label, compact && styles.compactLabel]}
+      {...chip}
     >
-      <View style={[styles.pill, { backgroundColor }]}>
-        {icon && <Glyph name={icon} tone={tone} size={18} />}
-        <AppText variant="label" tone={tone} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
-    </TouchableRipple>
+      {label}
+    </Chip>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
+  chip: {
     maxWidth: '100%',
-    justifyContent: 'center',
-    paddingVertical: space.xs,
-    borderRadius: radius.tile,
-    overflow: 'hidden',
-  },
-  pill: {
-    minHeight: 32,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    marginVertical: REST_OF_TARGET,
     borderRadius: radius.sheet,
+    borderWidth: 0,
   },
-  label: { flexShrink: 1 },
+  label: { minWidth: TOUCH_TARGET - 2 * space.sm, textAlign: 'center' },
+  compactLabel: { marginLeft: space.sm, marginRight: space.sm },
 });

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { Pill } from '../../../components/ui/Pill';
 import { currentDay } from '../../../domain/days';
-import { namePeriod } from '../../../domain/periods';
+import { namePeriod, PRESET_LABELS, presetOf } from '../../../domain/periods';
 import { TYPE_LABELS } from '../../../domain/wording';
+import { useIsCramped } from '../../../hooks/textSize';
 import type { FilterProps } from './FilterButton';
 
 function RemovableChip({
@@ -16,7 +17,7 @@ function RemovableChip({
   return (
     <Pill
       label={label}
-      aria-label={`Remove filter: ${label}`}
+      accessibilityLabel={`Remove filter: ${label}`}
       icon="close"
       onPress={onRemove}
     />
@@ -24,6 +25,8 @@ function RemovableChip({
 }
 
 export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
+  // In very large text, a chip has no room for two dates.
+  const isCramped = useIsCramped();
   return (
     <WrapRow of="pills">
       {filter.type !== 'all' && (
@@ -34,7 +37,11 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
       )}
       {filter.period !== null && (
         <RemovableChip
-          label={namePeriod(filter.period, currentDay())}
+          label={
+            isCramped
+              ? PRESET_LABELS[presetOf(filter.period, currentDay())]
+              : namePeriod(filter.period, currentDay())
+          }
           onRemove={() => onChange({ ...filter, period: null })}
         />
       )}

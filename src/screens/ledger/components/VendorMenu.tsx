@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { List } from 'react-native-paper';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
 import { DeleteDialog } from '../../../components/modals/DeleteDialog';
 import { Sheet } from '../../../components/modals/Sheet';
@@ -13,7 +13,6 @@ import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { showSuccess } from '../../../services/toasts';
 import { useStoreDispatch } from '../../../state/hooks';
 import { deleteVendor } from '../../../state/thunks/changes';
-import { radius, space, TOUCH_TARGET } from '../../../theme/sizes';
 import type { Tone } from '../../../theme/tones';
 
 interface MenuActionProps {
@@ -35,19 +34,19 @@ function MenuAction({
   onPress,
 }: MenuActionProps): ReactNode {
   return (
-    <TouchableRipple
+    <List.Item
       role="button"
       aria-label={label}
-      onPress={onPress}
-      style={styles.action}
-    >
-      <View style={styles.content}>
-        <Glyph name={icon} tone={tone} size={24} />
-        <AppText variant="subtitle" tone={tone} style={styles.label}>
+      title={
+        <AppText variant="subtitle" tone={tone}>
           {label}
         </AppText>
-      </View>
-    </TouchableRipple>
+      }
+      titleNumberOfLines={2}
+      left={() => <Glyph name={icon} tone={tone} size={24} />}
+      onPress={onPress}
+      containerStyle={styles.action}
+    />
   );
 }
 
@@ -115,13 +114,5 @@ export function VendorMenu({
 }
 
 const styles = StyleSheet.create({
-  action: {
-    minHeight: TOUCH_TARGET + space.xs,
-    justifyContent: 'center',
-    padding: space.xs,
-    borderRadius: radius.card,
-    overflow: 'hidden',
-  },
-  content: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  label: { flex: 1 },
+  action: { alignItems: 'center' },
 });
