@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
-import { AmountText } from '../../../components/ui/AmountText';
-import { AppText } from '../../../components/ui/AppText';
+import { BalanceFigure } from '../../../components/ui/BalanceFigure';
 import { Pill } from '../../../components/ui/Pill';
 import { balanceOf } from '../../../domain/balances';
 import type { Ledger } from '../../../domain/records';
-import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { describeBalance } from '../../../domain/wording';
 import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
 import { radius, space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
-import { balanceTone } from '../../../theme/tones';
 
 interface BalanceCardProps {
   ledger: Ledger;
@@ -26,7 +24,6 @@ export function BalanceCard({
   const { palette } = useAppTheme();
   const money = useMoney();
   const balanceMinor = balanceOf(ledger);
-  const tone = balanceTone(balanceMinor);
   // The menu leads to the statement too.
   const hasShortcut = !useIsCramped();
 
@@ -37,14 +34,7 @@ export function BalanceCard({
         aria-label={`Balance: ${describeBalance(balanceMinor, money)}`}
         style={styles.balance}
       >
-        <AppText variant={balanceMinor === 0 ? 'figure' : 'label'} tone={tone}>
-          {balanceLabel(balanceMinor)}{' '}
-        </AppText>
-        {balanceMinor !== 0 && (
-          <AmountText variant="figure" tone={tone}>
-            {money.withSymbol(balanceMinor)}
-          </AmountText>
-        )}
+        <BalanceFigure balanceMinor={balanceMinor} variant="figure" />
       </View>
       {hasShortcut && (
         <Pill

@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from 'react-native-paper';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { TappableCard } from '../../../components/lists/TappableCard';
-import { AmountText } from '../../../components/ui/AmountText';
 import { AppText } from '../../../components/ui/AppText';
+import { BalanceFigure } from '../../../components/ui/BalanceFigure';
 import { formatDay } from '../../../domain/days';
 import { initialsOf } from '../../../domain/text';
 import type { VendorStanding } from '../../../domain/vendorList';
-import { balanceLabel, describeBalance } from '../../../domain/wording';
+import { describeBalance } from '../../../domain/wording';
 import { useIsCramped, useScaledBasis } from '../../../hooks/textSize';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
 import { textStyles } from '../../../theme/textStyles';
 import { useAppTheme } from '../../../theme/themes';
-import { balanceTone } from '../../../theme/tones';
 
 function Initials({ name }: { name: string }): ReactNode {
   const { palette } = useAppTheme();
@@ -40,7 +39,6 @@ export const VendorCard = memo(function VendorCardBody({
   const money = useMoney();
   const openScreen = useOpenScreen();
   const roomForName = useScaledBasis(96);
-  const tone = balanceTone(balanceMinor);
   const lastEntry = lastEntryDay && formatDay(lastEntryDay);
   const spokenActivity = lastEntry
     ? `last entry ${lastEntry}`
@@ -62,17 +60,7 @@ export const VendorCard = memo(function VendorCardBody({
             </AppText>
           </View>
           <View style={[styles.lines, styles.balance]}>
-            <AppText
-              variant={balanceMinor === 0 ? 'subtitle' : 'small'}
-              tone={tone}
-            >
-              {balanceLabel(balanceMinor)}
-            </AppText>
-            {balanceMinor !== 0 && (
-              <AmountText variant="strong" tone={tone}>
-                {money.withSymbol(balanceMinor)}
-              </AmountText>
-            )}
+            <BalanceFigure balanceMinor={balanceMinor} variant="strong" />
           </View>
         </WrapRow>
       </TappableCard>

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { balanceLabel } from '../../domain/wording';
+import { useMoney } from '../../state/hooks';
+import type { SizedVariant } from '../../theme/textStyles';
+import { balanceTone } from '../../theme/tones';
+import { AmountText } from './AmountText';
+import { AppText } from './AppText';
+
+interface BalanceFigureProps {
+  balanceMinor: number;
+  variant: SizedVariant;
+}
+
+/** "You owe" and the amount as two texts, for the parent to lay out, or "Settled" alone. */
+export function BalanceFigure({
+  balanceMinor,
+  variant,
+}: BalanceFigureProps): ReactNode {
+  const money = useMoney();
+  const tone = balanceTone(balanceMinor);
+  const isSettled = balanceMinor === 0;
+  return (
+    <>
+      <AppText variant={isSettled ? variant : 'small'} tone={tone}>
+        {balanceLabel(balanceMinor)}{' '}
+      </AppText>
+      {!isSettled && (
+        <AmountText variant={variant} tone={tone}>
+          {money.withSymbol(balanceMinor)}
+        </AmountText>
+      )}
+    </>
+  );
+}
