@@ -47,6 +47,17 @@ test('spaces around DELETE are ignored', async () => {
   expect(control('Delete all data')).toBeEnabled();
 });
 
+test('Back does not leave the screen during the wipe', async () => {
+  const { storage } = await launchWith(springLedger());
+  await confirmWith('DELETE');
+  storage.nextWrite.hold();
+  await tap('Delete all data');
+
+  await tap('Back');
+
+  expect(screen.getByLabelText('Type DELETE to confirm')).toBeVisible();
+});
+
 test('no screen of the old book stays mounted behind setup', async () => {
   await launchWith(springLedger());
   await confirmWith('DELETE');

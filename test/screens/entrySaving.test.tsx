@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { aPurchase, springLedger } from '../support/builders';
 import {
   addEntry,
   balance,
+  control,
   doubleTap,
   entryRows,
   fill,
@@ -117,6 +118,22 @@ describe('editing', () => {
     await tap(/^Payment of ₹300.00/, 'Delete', 'Delete', 'Close');
 
     expect(screen.getByText(/^Delete the/)).toBeVisible();
+  });
+
+  test('a Save that lands just after Delete does not bring the entry back', async () => {
+    const phone = await openLedger({ entries: [aPurchase(10_00)] });
+    await tap(/^Purchase of/);
+    const save = control('Save');
+    const finishDeleting = phone.storage.nextWrite.hold();
+    await tap('Delete', 'Delete');
+
+    fireEvent.press(save);
+    await wait();
+    finishDeleting();
+    await wait();
+
+    await restart(phone);
+    expect(vendorRows()).toEqual(['Metro Supplies, Settled, no entries yet']);
   });
 
   test('a failed delete says so and keeps the entry', async () => {

@@ -54,13 +54,13 @@ describe.each([
 });
 
 describe.each([
-  ['Business name', 60, TO_SETTINGS],
-  ['Name', 100, TO_VENDOR],
-  ['Phone', 30, TO_VENDOR],
-  ['Note', 500, TO_VENDOR],
-  ['Note', 500, TO_ENTRY],
-  ['Reference number', 60, TO_ENTRY],
-])('%s, which holds %i characters,', (label, limit, route) => {
+  ['Business name', 60, TO_SETTINGS, 'Business name'],
+  ['Name', 100, TO_VENDOR, 'Name'],
+  ['Phone', 30, TO_VENDOR, 'Name'],
+  ['Note', 500, TO_VENDOR, 'Name'],
+  ['Note', 500, TO_ENTRY, 'Amount'],
+  ['Reference number', 60, TO_ENTRY, 'Amount'],
+])('%s, which holds %i characters,', (label, limit, route, requiredLabel) => {
   test('names its limit and keeps a longer text', async () => {
     await type(route, label, 'x'.repeat(limit + 1));
 
@@ -74,11 +74,14 @@ describe.each([
     );
   });
 
-  test('takes that many emoji', async () => {
-    await type(route, label, '🌾'.repeat(limit));
+  test('saves that many emoji', async () => {
+    const { storage } = await type(route, requiredLabel, '42');
+    await fill(label, '🌾'.repeat(limit));
 
     await tap('Save');
 
-    expect(screen.queryByText(/^Use at most/)).toBeNull();
+    expect([...storage.values.values()].join()).toContain(
+      `"${'🌾'.repeat(limit)}"`,
+    );
   });
 });

@@ -1,7 +1,14 @@
-import { within } from '@testing-library/react-native';
-import { aVendor } from '../support/builders';
+import { screen, within } from '@testing-library/react-native';
+import { aPurchase, aVendor } from '../support/builders';
 import { setScreen } from '../support/phoneSettings';
-import { control, launchWith } from '../support/user';
+import {
+  addEntry,
+  balance,
+  control,
+  launchWith,
+  openLedger,
+  tap,
+} from '../support/user';
 
 beforeEach(() => setScreen({ width: 320, height: 568, fontScale: 2 }));
 
@@ -19,3 +26,29 @@ test.each([
     );
   },
 );
+
+test('an entry can still be deleted', async () => {
+  await openLedger({ entries: [aPurchase(5_00)] });
+
+  await tap(/^Purchase of/, 'Delete', 'Delete');
+
+  expect(balance()).toHaveTextContent('Settled');
+});
+
+test('"Save and add another" still saves', async () => {
+  await openLedger();
+
+  await addEntry('+ Purchase', '5', 'Save and add another');
+  await tap('Back');
+
+  expect(balance()).toHaveTextContent('You owe ₹5.00');
+});
+
+test("a search box's placeholder is one word, so that it fits", async () => {
+  await launchWith();
+
+  expect(screen.getByLabelText('Search vendors')).toHaveProp(
+    'placeholder',
+    'Search',
+  );
+});

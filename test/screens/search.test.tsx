@@ -10,6 +10,7 @@ import {
   entryRows,
   fill,
   launchWith,
+  pickDay,
   tap,
   wait,
 } from '../support/user';
@@ -67,6 +68,19 @@ test('Back returns to the results, with an edit already in them', async () => {
 
   expect(entryRows()).toEqual([
     'Metro Supplies, Purchase of ₹900.00 on 28 Feb 2026, Rice · INV-104',
+  ]);
+});
+
+test('results stay newest first when an edit changes a date', async () => {
+  await search('rice');
+  await tap(/^Gupta Dairy, Purchase/, /^Purchase of ₹45.00/);
+  await pickDay('Date', '2026-01-10');
+
+  await tap('Save', 'Back');
+
+  expect(entryRows()).toEqual([
+    'Metro Supplies, Purchase of ₹1,000.00 on 28 Feb 2026, Rice · INV-104',
+    'Gupta Dairy, Purchase of ₹45.00 on 10 Jan 2026, Rice pudding',
   ]);
 });
 

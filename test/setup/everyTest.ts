@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { format } from 'node:util';
 import { Platform } from 'react-native';
-import { setScreen } from '../support/phoneSettings';
+import { setColorScheme, setScreen } from '../support/phoneSettings';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,12 +9,10 @@ jest.mock(
 );
 
 // Paper picks its animations by this, and Jest's React Native reports 0.
-jest
-  .spyOn(Platform, 'constants', 'get')
-  .mockReturnValue({
-    ...Platform.constants,
-    reactNativeVersion: { minor: 86 },
-  });
+jest.spyOn(Platform, 'constants', 'get').mockReturnValue({
+  ...Platform.constants,
+  reactNativeVersion: { minor: 86 },
+});
 
 fc.configureGlobal({ seed: 20270107, numRuns: 50 });
 
@@ -22,6 +20,7 @@ let complaints = [];
 
 beforeEach(() => {
   setScreen();
+  setColorScheme();
   setTimeZone('Asia/Kolkata');
   jest.useFakeTimers({ now: new Date('2027-01-07T10:00:00') });
 

@@ -1,5 +1,9 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, useColorScheme } from 'react-native';
 
 export function setScreen({ width = 360, height = 740, fontScale = 1 } = {}) {
   Dimensions.set({ window: { width, height, fontScale, scale: 2 } });
+}
+
+export function setColorScheme(scheme = 'light') {
+  useColorScheme.mockReturnValue(scheme);
 }
