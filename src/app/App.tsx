@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { ToastHost } from '../components/layout/ToastHost';
 import { OverlayHost } from '../components/modals/OverlayHost';
-import { ToastHost } from '../components/ui/ToastHost';
 import type { Services } from '../services/services';
 import type { AppStore } from '../state/store';
 import { CrashBoundary } from './CrashBoundary';
@@ -19,14 +19,15 @@ export function App({ services, store }: AppProps): ReactNode {
   return (
     <Providers services={services} store={store}>
       <StatusBar barStyle="light-content" />
-      <Launcher>
-        <CrashBoundary>
-          <OverlayHost>
-            <Routes />
-          </OverlayHost>
-        </CrashBoundary>
-      </Launcher>
-      <ToastHost />
+      <ToastHost>
+        <Launcher>
+          <CrashBoundary>
+            <OverlayHost>
+              <Routes />
+            </OverlayHost>
+          </CrashBoundary>
+        </Launcher>
+      </ToastHost>
     </Providers>
   );
 }

@@ -17,6 +17,9 @@ export interface Palette {
   header: string;
   headerGradient: string;
   onHeader: string;
+  toast: string;
+  onToast: string;
+  toastAction: string;
   backdrop: string;
 }
 
@@ -24,6 +27,8 @@ const sameInBoth = {
   header: '#166534',
   headerGradient: 'linear-gradient(135deg, #14532D, #15803D)',
   onHeader: '#FFFFFF',
+  onToast: '#FFFFFF',
+  toastAction: '#4ADE80',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -41,6 +46,7 @@ export const lightPalette: Palette = {
   red: '#B91C1C',
   redTint: '#FEE2E2',
   onFill: '#FFFFFF',
+  toast: '#1F2937',
 };
 
 export const darkPalette: Palette = {
@@ -57,4 +63,5 @@ export const darkPalette: Palette = {
   red: '#F87171',
   redTint: '#450A0A',
   onFill: '#000000',
+  toast: '#3F3F46',
 };

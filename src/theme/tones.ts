@@ -1,7 +1,14 @@
 import type { EntryType } from '../domain/records';
 
 /** The palette's colours that text and icons can have. */
-export type Tone = Accent | 'text' | 'secondText' | 'onFill' | 'onHeader';
+export type Tone =
+  | Accent
+  | 'text'
+  | 'secondText'
+  | 'onFill'
+  | 'onHeader'
+  | 'onToast'
+  | 'toastAction';
 
 export type Accent = 'green' | 'red';
 

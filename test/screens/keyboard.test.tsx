@@ -3,6 +3,7 @@ import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { springLedger } from '../support/builders';
 import { setScreen } from '../support/phoneSettings';
 import {
+  addEntry,
   control,
   launch,
   launchWith,
@@ -52,6 +53,15 @@ test('Save moves back down when that keyboard closes', async () => {
   keyboard('keyboardDidHide');
 
   expect(roomUnder(control('Save'))).toBe(0);
+});
+
+test('a toast stands above the keyboard', async () => {
+  await openLedger();
+  await addEntry('+ Purchase', '5', 'Save and add another');
+
+  keyboard('keyboardDidShow');
+
+  expect(roomUnder(screen.getByText(/^Saved the/))).toBe(260);
 });
 
 test("setup's welcome makes way for the keyboard", async () => {

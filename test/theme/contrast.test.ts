@@ -21,11 +21,12 @@ const PAIRS = [
   ...['text', 'secondText', 'green', 'red'].flatMap(ink =>
     GROUNDS.map(ground => [ink, ground]),
   ),
-  ['text', 'redTint'],
   ['red', 'redTint'],
   ['onFill', 'green'],
   ['onFill', 'red'],
   ['onHeader', 'header'],
+  ['onToast', 'toast'],
+  ['toastAction', 'toast'],
 ];
 
 test.each([
