@@ -24,14 +24,19 @@ export function idsOf(records: { id: string }[]): string[] {
   return records.map(record => record.id);
 }
 
+/** The stored entries with these ids are removed or replaced. */
+export function outgoingEntryIds({
+  removeEntryIds,
+  putEntries,
+}: Change): string[] {
+  return [...removeEntryIds, ...idsOf(putEntries)];
+}
+
 export function entriesAfter(
   { vendor, entries }: Ledger,
   change: Change,
 ): Entry[] {
-  const outgoing = new Set([
-    ...change.removeEntryIds,
-    ...idsOf(change.putEntries),
-  ]);
+  const outgoing = new Set(outgoingEntryIds(change));
   return entries
     .filter(entry => !outgoing.has(entry.id))
     .concat(change.putEntries.filter(entry => entry.vendorId === vendor.id));

@@ -1,5 +1,11 @@
 // Each thing that a user can do to the book, as a Change.
-import { entriesAfter, idsOf, NO_CHANGE, type Change } from './applyChange';
+import {
+  entriesAfter,
+  idsOf,
+  NO_CHANGE,
+  outgoingEntryIds,
+  type Change,
+} from './applyChange';
 import { lastDayOf } from './entryOrder';
 import type {
   Book,
@@ -133,4 +139,18 @@ export function deletingEntry(
     { ...NO_CHANGE, removeEntryIds: [id] },
     now,
   );
+}
+
+/** Puts back the very records that a change replaced or removed. */
+export function undoing(before: Book, change: Change): Change {
+  const touchedIds = [...idsOf(change.putVendors), ...change.removeVendorIds];
+  const ledgers = touchedIds.flatMap(id => before.ledgers[id] ?? []);
+  const outgoing = new Set(outgoingEntryIds(change));
+  return {
+    ...NO_CHANGE,
+    putVendors: ledgers.map(ledger => ledger.vendor),
+    putEntries: ledgers.flatMap(({ entries }) =>
+      entries.filter(entry => outgoing.has(entry.id)),
+    ),
+  };
 }

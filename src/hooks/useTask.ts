@@ -7,7 +7,7 @@ interface Task {
 }
 
 /** A button's slow work: a second tap is ignored, and a failure shows a toast. */
-export function useTask(failureMessage: string): Task {
+export function useTask(failureMessage: string, showFailure = showError): Task {
   const [isBusy, setBusy] = useState(false);
   // State alone would let in a second tap that lands before the next render.
   const isRunning = useRef(false);
@@ -21,7 +21,7 @@ export function useTask(failureMessage: string): Task {
     try {
       await work();
     } catch {
-      showError(failureMessage);
+      showFailure(failureMessage);
     }
     isRunning.current = false;
     setBusy(false);

@@ -9,6 +9,7 @@ import {
 import type { Services } from '../services/services';
 import { createQueue, type Queue } from './queue';
 import { book } from './slices/book';
+import { undo } from './slices/undo';
 import { createBookStorage, type BookStorage } from './storage/bookStorage';
 
 interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
@@ -19,7 +20,7 @@ interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
 }
 
 // The locale is set when the store is made, and no action changes it.
-const reducer = combineSlices(book, {
+const reducer = combineSlices(book, undo, {
   locale: (locale: string = 'en') => locale,
 });
 

@@ -101,14 +101,18 @@ describe('a saved entry', () => {
     expect(control(/^Purchase of ₹7.00/)).not.toBeSelected();
   });
 
-  test('is said to be hidden when the filter hides it', async () => {
+  test('is named when the filter hides it, though a later one was discarded', async () => {
     await openLedger(springLedger());
     await tap('Filter', 'Payment', 'Apply');
+    await addEntry('+ Purchase', '7', 'Save and add another');
 
-    await addEntry('+ Purchase', '7');
+    await fill('Amount', '9');
+    await tap('Back', 'Discard');
 
     expect(
-      screen.getByText('Saved. Your filter or search hides this entry.'),
+      screen.getByText(
+        'Saved the ₹7.00 purchase of 7 Jan 2027. Your filter or search hides it',
+      ),
     ).toBeOnTheScreen();
   });
 });

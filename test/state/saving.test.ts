@@ -5,6 +5,7 @@ import {
   editEntry,
   saveSettings,
   saveVendor,
+  undoLastChange,
 } from '../../src/state/thunks/changes';
 import { fakePhone } from '../fakes/fakePhone';
 import {
@@ -144,6 +145,22 @@ test.each(['garbled', '', '9999-12-31T23:59:59.999Z'])(
     );
   },
 );
+
+test('no Undo is offered for a change that already has another waiting behind it', async () => {
+  const entry = aPurchase(100);
+  const { dispatch } = await openStore(
+    fakePhone(storedBook([{ entries: [entry] }])),
+  );
+
+  await Promise.all([
+    dispatch(deleteEntry(entry)),
+    dispatch(saveVendor(aVendor({ name: 'Renamed' }))),
+  ]);
+
+  await expect(dispatch(undoLastChange())).rejects.toThrow(
+    'There is nothing to undo',
+  );
+});
 
 test('15,000 entries are all there after a restart', async () => {
   const phone = fakePhone(storedBook([{ entries: manyPurchases(14_700) }]));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { space } from '../../theme/sizes';
 import { ToastCard } from '../ui/ToastCard';
+import { UndoButton } from '../ui/UndoButton';
 import { AboveKeyboard } from './AboveKeyboard';
 
 const ButtonsHeightContext = createContext<((height: number) => void) | null>(
@@ -27,6 +28,12 @@ export function useToastsAbove(buttonsHeight: number): void {
 
 // The library would keep a hidden toast off screen, where a screen reader finds it.
 const config: ToastConfig = {
+  undoable: ({ isVisible, text1 }) =>
+    isVisible && (
+      <ToastCard message={text1}>
+        <UndoButton />
+      </ToastCard>
+    ),
   success: ({ isVisible, text1 }) => isVisible && <ToastCard message={text1} />,
   error: ({ isVisible, text1 }) =>
     isVisible && <ToastCard isError message={text1} />,

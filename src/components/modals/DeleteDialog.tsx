@@ -4,6 +4,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 interface DeleteDialogProps {
   question: string;
+  message?: string;
   /** If this rejects, the dialog says so and stays open for another try. */
   onDelete: () => Promise<void>;
   onClose: () => void;
@@ -11,6 +12,7 @@ interface DeleteDialogProps {
 
 export function DeleteDialog({
   question,
+  message,
   onDelete,
   onClose,
 }: DeleteDialogProps): ReactNode {
@@ -25,7 +27,7 @@ export function DeleteDialog({
     <ConfirmDialog
       icon="trash-can-outline"
       title={question}
-      message="This cannot be undone."
+      message={message}
       verb="Delete"
       busy={task.isBusy}
       onConfirm={() => task.run(deleteAndClose)}

@@ -16,7 +16,7 @@ import type {
 import { nameEntry } from '../../domain/wording';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
-import { showSuccess } from '../../services/toasts';
+import { showSuccess, showWithUndo } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
 import { addEntries, deleteEntry, editEntry } from '../../state/thunks/changes';
 
@@ -93,6 +93,9 @@ export function useEntryForm({
 
   async function storeAndClose(draft: EntryDraft): Promise<void> {
     await store(draft);
+    if (stored) {
+      showWithUndo(`Saved the ${nameEntry(draft, money)}`);
+    }
     close();
   }
 
@@ -114,7 +117,7 @@ export function useEntryForm({
 
   async function remove(entry: Entry): Promise<void> {
     await dispatch(deleteEntry(entry));
-    showSuccess('Entry deleted');
+    showWithUndo('Entry deleted');
     close();
   }
 

@@ -12,6 +12,10 @@ export function selectIsBookUsable({ book }: RootState): boolean {
   return book.status === 'open' && !book.isBeingDeleted;
 }
 
+export function selectCanUndo({ undo }: RootState): boolean {
+  return undo.offer !== null;
+}
+
 export function selectBusinessName({ book }: RootState): string {
   return book.settings?.businessName ?? '';
 }

@@ -1,4 +1,4 @@
-import { idsOf, type Change } from '../../domain/applyChange';
+import { idsOf, outgoingEntryIds, type Change } from '../../domain/applyChange';
 import { groupBy } from '../../domain/lists';
 import type { Entry, Ledgers, Vendor } from '../../domain/records';
 import { PAGE_SIZE, withAdded, withoutIds, type Page } from './pages';
@@ -18,7 +18,7 @@ export function vendorPagesAfter(
  */
 export function entryPagesAfter(
   pages: Page<Entry>[],
-  { putEntries, removeEntryIds }: Change,
+  change: Change,
   ledgers: Ledgers,
 ): Page<Entry>[] {
   const countOf = (vendorId: string): number =>
@@ -27,12 +27,14 @@ export function entryPagesAfter(
     page.length === 0 ||
     page.some(entry => countOf(entry.vendorId) < PAGE_SIZE);
 
-  let placed = withoutIds(pages, [...removeEntryIds, ...idsOf(putEntries)]);
-  groupBy(putEntries, entry => entry.vendorId).forEach((entries, vendorId) => {
-    const isSmall = countOf(vendorId) + entries.length <= PAGE_SIZE;
-    const isItsOwn = (page: Entry[]): boolean =>
-      page.every(entry => entry.vendorId === vendorId);
-    placed = withAdded(placed, entries, isSmall ? isShared : isItsOwn);
-  });
+  let placed = withoutIds(pages, outgoingEntryIds(change));
+  groupBy(change.putEntries, entry => entry.vendorId).forEach(
+    (entries, vendorId) => {
+      const isSmall = countOf(vendorId) + entries.length <= PAGE_SIZE;
+      const isItsOwn = (page: Entry[]): boolean =>
+        page.every(entry => entry.vendorId === vendorId);
+      placed = withAdded(placed, entries, isSmall ? isShared : isItsOwn);
+    },
+  );
   return placed;
 }

@@ -1,7 +1,9 @@
 import { holdsChange, type Change } from '../../domain/applyChange';
+import { undoing } from '../../domain/changes';
 import type { Book } from '../../domain/records';
 import { selectIsBookUsable } from '../selectors/book';
 import { book } from '../slices/book';
+import { changeAsked, undo } from '../slices/undo';
 import type { Thunk } from '../store';
 
 /** A write can be stored and still reject, so after one, storage has the last word. */
@@ -32,16 +34,29 @@ function commit(change: Change): Thunk {
  * The one way to change the book. Each change builds on those before it, and is
  * stored first and shown after. If it is not stored, the thunk rejects.
  */
-export function changeBook(build: (before: Book) => Change): Thunk {
+export function changeBook(
+  build: (before: Book) => Change,
+  { offersUndo = false } = {},
+): Thunk {
   return async (dispatch, getState, { storageQueue }) => {
     if (!selectIsBookUsable(getState())) {
       throw new Error('The book is not open for changes');
     }
+    dispatch(changeAsked());
+    const { turn } = getState().undo;
+
     await storageQueue(async () => {
       if (getState().book.isInDoubt) {
         await dispatch(readAgain());
       }
-      await dispatch(commit(build(getState().book)));
+      const before = getState().book;
+      const change = build(before);
+      await dispatch(commit(change));
+      if (offersUndo) {
+        dispatch(
+          undo.actions.offered({ turn, offer: undoing(before, change) }),
+        );
+      }
     });
   };
 }

@@ -12,6 +12,7 @@ import type {
   SettingsDraft,
   VendorDraft,
 } from '../../domain/records';
+import { undo } from '../slices/undo';
 import type { Thunk } from '../store';
 import { changeBook } from './changeBook';
 
@@ -24,7 +25,9 @@ export function saveVendor(draft: VendorDraft): Thunk {
 }
 
 export function deleteVendor(vendorId: string): Thunk {
-  return changeBook(book => deletingVendor(book, vendorId));
+  return changeBook(book => deletingVendor(book, vendorId), {
+    offersUndo: true,
+  });
 }
 
 export function addEntries(drafts: EntryDraft[]): Thunk {
@@ -32,9 +35,31 @@ export function addEntries(drafts: EntryDraft[]): Thunk {
 }
 
 export function editEntry(draft: EntryDraft): Thunk {
-  return changeBook(book => editingEntry(book, draft, new Date()));
+  return changeBook(book => editingEntry(book, draft, new Date()), {
+    offersUndo: true,
+  });
 }
 
 export function deleteEntry(entry: Entry): Thunk {
-  return changeBook(book => deletingEntry(book, entry, new Date()));
+  return changeBook(book => deletingEntry(book, entry, new Date()), {
+    offersUndo: true,
+  });
+}
+
+/** If its write fails, the offer stands again. */
+export function undoLastChange(): Thunk {
+  return async (dispatch, getState) => {
+    const { offer } = getState().undo;
+    if (!offer) {
+      throw new Error('There is nothing to undo');
+    }
+    const storing = dispatch(changeBook(() => offer));
+    const { turn } = getState().undo;
+    try {
+      await storing;
+    } catch (error) {
+      dispatch(undo.actions.offered({ turn, offer }));
+      throw error;
+    }
+  };
 }

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
 import { rowsOf, type LedgerRow } from '../../../domain/balances';
+import { findEntry } from '../../../domain/changes';
 import {
   listRows,
   monthHeading,
@@ -10,9 +11,11 @@ import {
   type LedgerFilter,
 } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
+import { nameEntry } from '../../../domain/wording';
 import { useListedQuery } from '../../../hooks/useListedQuery';
-import { showSuccess } from '../../../services/toasts';
-import { useMoney } from '../../../state/hooks';
+import { showSuccess, showWithUndo } from '../../../services/toasts';
+import { useMoney, useStoreSelector } from '../../../state/hooks';
+import { selectCanUndo } from '../../../state/selectors/book';
 import { searchLedger } from '../../../state/selectors/search';
 import { useMark } from '../useMark';
 import { useRowScrolling } from '../useRowScrolling';
@@ -32,6 +35,7 @@ export function EntryList({
   onFilterChange,
 }: EntryListProps): ReactNode {
   const money = useMoney();
+  const canUndo = useStoreSelector(selectCanUndo);
   const [query, setQuery] = useState('');
   const listedQuery = useListedQuery(query, ledger.entries.length) ?? '';
   const allRows = useMemo(() => rowsOf(ledger), [ledger]);
@@ -56,11 +60,14 @@ export function EntryList({
   );
 
   function pointOut(entryId: string): void {
-    if (rows.some(row => row.entry.id === entryId)) {
-      bringIntoView(entryId);
-    } else {
-      showSuccess('Saved. Your filter or search hides this entry.');
+    const entry = findEntry(ledger, entryId);
+    if (entry && !rows.some(row => row.entry === entry)) {
+      const show = canUndo ? showWithUndo : showSuccess;
+      show(
+        `Saved the ${nameEntry(entry, money)}. Your filter or search hides it`,
+      );
     }
+    bringIntoView(entryId);
   }
 
   function showAll(): void {
