@@ -186,8 +186,17 @@ describe('the form', () => {
   });
 });
 
+test("the ledger's menu shows the vendor's note", async () => {
+  await openLedger({ vendor: aVendor({ note: 'Delivers on Mondays' }) });
+
+  await tap('More');
+
+  expect(screen.getByText('Delivers on Mondays')).toBeVisible();
+});
+
 describe('deleting a vendor', () => {
   test.each([
+    [0, 'Delete Metro Supplies?'],
     [1, 'Delete Metro Supplies and its 1 entry?'],
     [14, 'Delete Metro Supplies and its 14 entries?'],
   ])('with %i asks "%s"', async (count, question) => {
@@ -196,6 +205,16 @@ describe('deleting a vendor', () => {
     await tap('More', 'Delete vendor');
 
     expect(screen.getByText(question)).toBeVisible();
+  });
+
+  test('names its balance', async () => {
+    await openLedger({ vendor: aVendor({ openingBalanceMinor: 25_000_00 }) });
+
+    await tap('More', 'Delete vendor');
+
+    expect(
+      screen.getByText('Its balance goes too: You owe ₹25,000.00.'),
+    ).toBeVisible();
   });
 
   test('returns to the list without it', async () => {

@@ -2,18 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
 import { HeaderButton } from '../../../components/layout/HeaderButton';
-import { DeleteDialog } from '../../../components/modals/DeleteDialog';
 import { Sheet } from '../../../components/modals/Sheet';
 import { AppText } from '../../../components/ui/AppText';
 import { Glyph, type IconName } from '../../../components/ui/Glyph';
 import type { Ledger } from '../../../domain/records';
-import { isolate } from '../../../domain/text';
-import { countOfEntries } from '../../../domain/wording';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
-import { showSuccess } from '../../../services/toasts';
-import { useStoreDispatch } from '../../../state/hooks';
-import { deleteVendor } from '../../../state/thunks/changes';
 import type { Tone } from '../../../theme/tones';
+import { DeleteVendorDialog } from './DeleteVendorDialog';
 
 interface MenuActionProps {
   icon: IconName;
@@ -51,10 +46,10 @@ function MenuAction({
 }
 
 export function VendorMenu({
-  ledger: { vendor, entries },
+  ledger,
   onStatement,
 }: VendorMenuProps): ReactNode {
-  const dispatch = useStoreDispatch();
+  const { vendor } = ledger;
   const openScreen = useOpenScreen();
   const [showing, setShowing] = useState<'actions' | 'deleting' | null>(null);
 
@@ -68,11 +63,6 @@ export function VendorMenu({
     onStatement();
   }
 
-  async function remove(): Promise<void> {
-    await dispatch(deleteVendor(vendor.id));
-    showSuccess('Vendor deleted');
-  }
-
   return (
     <>
       <HeaderButton
@@ -82,6 +72,11 @@ export function VendorMenu({
       />
       {showing === 'actions' && (
         <Sheet title={vendor.name} onDismiss={() => setShowing(null)}>
+          {vendor.note !== null && (
+            <AppText variant="detail" tone="secondText">
+              {vendor.note}
+            </AppText>
+          )}
           <View>
             <MenuAction
               icon="pencil-outline"
@@ -103,11 +98,7 @@ export function VendorMenu({
         </Sheet>
       )}
       {showing === 'deleting' && (
-        <DeleteDialog
-          question={`Delete ${isolate(vendor.name)} and its ${countOfEntries(entries.length)}?`}
-          onDelete={remove}
-          onClose={() => setShowing(null)}
-        />
+        <DeleteVendorDialog ledger={ledger} onClose={() => setShowing(null)} />
       )}
     </>
   );
