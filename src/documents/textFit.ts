@@ -1,4 +1,4 @@
-import { toLatinDigits } from '../domain/text';
+import { toLatinDigits } from '../domain/digits';
 
 // The phone prints in its own fonts, which we cannot measure. So these are
 // cautious guesses: a page may end early, but it must not overflow.

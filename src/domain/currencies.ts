@@ -1,4 +1,5 @@
 import { data } from 'currency-codes';
+import { compareAsText } from './text';
 
 export const DEFAULT_CURRENCY = 'INR';
 
@@ -14,9 +15,17 @@ const LEFT_OUT = new Set([
   ...TESTING,
 ]);
 
-export const CURRENCIES = data
+// The library's list is older than this currency.
+const CARIBBEAN_GUILDER = { code: 'XCG', currency: 'Caribbean Guilder' };
+
+export const CURRENCIES = [...data, CARIBBEAN_GUILDER]
+  .sort((a, b) => compareAsText(a.code, b.code))
   .filter(({ code }) => !LEFT_OUT.has(code))
   .map(({ code, currency }) => ({
     value: code,
     label: `${code} · ${currency}`,
   }));
+
+export function hasThreeDecimals(currency: string): boolean {
+  return data.some(({ code, digits }) => code === currency && digits === 3);
+}

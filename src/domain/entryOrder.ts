@@ -1,10 +1,10 @@
 import { groupBy } from './lists';
 import type { Day, Entry } from './records';
-import { compareIso } from './text';
+import { compareAsText } from './text';
 
 // An entry moved in from another ledger can share its instant with one here.
 function byOrderEntered(a: Entry, b: Entry): number {
-  return compareIso(a.createdAt, b.createdAt) || compareIso(a.id, b.id);
+  return compareAsText(a.createdAt, b.createdAt) || compareAsText(a.id, b.id);
 }
 
 /**

@@ -1,9 +1,5 @@
-import {
-  checkEntryAmount,
-  checkName,
-  checkOpeningAmount,
-  checkOptionalText,
-} from './fieldRules';
+import { checkEntryAmount, checkOpeningAmount } from './amountRules';
+import { checkName, checkOptionalText } from './fieldRules';
 import { MAX_LENGTH } from './limits';
 import type { MoneyFormat } from './money';
 import type {
@@ -103,7 +99,7 @@ export function checkEntry(
   money: MoneyFormat,
   latestDate: Day,
 ): FormCheck<EntryValues, EntryDraft> {
-  const amount = checkEntryAmount(values.amount, money);
+  const amount = checkEntryAmount(values.amount, money, values.type);
   const note = checkOptionalText(values.note, MAX_LENGTH.note);
   const reference = checkOptionalText(values.reference, MAX_LENGTH.reference);
   const isTooLate = values.date > latestDate;

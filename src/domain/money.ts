@@ -1,3 +1,4 @@
+import { hasThreeDecimals } from './currencies';
 import { isolate, tidy } from './text';
 
 /** How one locale writes one currency. Amounts are shown without their sign. */
@@ -7,6 +8,8 @@ export interface MoneyFormat {
   symbol: string;
   groupMark: string;
   decimalMark: string;
+  /** Whether its users write seven and a quarter as 7.250. */
+  hasThreeDecimals: boolean;
   /** "₹1,200.50" */
   withSymbol: (minor: number) => string;
   /** "1,200.50" */
@@ -29,13 +32,14 @@ export function createMoneyFormat(
 
   // Hermes on iOS has no formatToParts, so the parts are read off samples.
   const marks = tidy(asNumber.format(1_000_000)).replace(/\p{Nd}/gu, '');
-  const symbol = tidy(asCurrency.format(1).replace(asNumber.format(1), ''));
+  const symbol = tidy(asCurrency.format(1).replace(/\p{Nd}.\p{Nd}+/u, ''));
 
   return {
     currency,
     symbol,
     groupMark: marks.length > 1 ? marks[0] : '',
     decimalMark: marks[marks.length - 1],
+    hasThreeDecimals: hasThreeDecimals(currency),
     withSymbol: minor => isolate(asCurrency.format(Math.abs(minor) / 100)),
     plain: minor => asNumber.format(Math.abs(minor) / 100),
   };

@@ -1,8 +1,9 @@
+import { bareNumber } from './bareNumber';
 import { toDecimalText, type MoneyFormat } from './money';
 import type { Entry } from './records';
 import { fold } from './text';
 import { markLinesHolding, toColumn, type TextColumn } from './textColumn';
-import { bareNumber, digitsOf } from './typedAmount';
+import { digitsOf } from './typedAmount';
 
 /** Entries with their texts prepared once, a line each, so that a keystroke only compares. */
 interface SearchIndex {

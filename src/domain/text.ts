@@ -1,3 +1,5 @@
+import { toLatinDigits } from './digits';
+
 // Direction marks and zero-width spaces come along unseen when text is pasted.
 const INVISIBLE_MARKS =
   /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -9,20 +11,9 @@ const LINE_BREAK = /[\n\r\u2028\u2029]/;
 const FIRST_SIGN =
   /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*)/u;
 
-// The zero of Arabic, Persian, Devanagari, Bengali and full-width digits.
-const ZEROS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
-
 /** Trims text, and turns each run of spaces and line breaks into one space. */
 export function tidy(text: string): string {
   return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
-}
-
-export function toLatinDigits(text: string): string {
-  return text.replace(/[^ -~]/g, character => {
-    const code = character.charCodeAt(0);
-    const zero = ZEROS.find(first => code >= first && code <= first + 9);
-    return zero === undefined ? character : String(code - zero);
-  });
 }
 
 /** Texts that differ only in case, spacing or Unicode form fold alike. */
@@ -70,8 +61,8 @@ export function initialsOf(name: string): string {
   return initials || (FIRST_SIGN.exec(name)?.[0] ?? '');
 }
 
-/** Orders days and timestamps, whose ISO forms sort as plain text. */
-export function compareIso(a: string, b: string): number {
+/** Orders days, timestamps and codes, which sort as plain text. */
+export function compareAsText(a: string, b: string): number {
   if (a === b) {
     return 0;
   }

@@ -1,8 +1,14 @@
+import { bareNumber, plainlyWritten } from './bareNumber';
 import type { MoneyFormat } from './money';
-import { tidy, toLatinDigits } from './text';
 
 export type AmountProblem =
-  'empty' | 'negative' | 'dotAfterSign' | 'tooManyDecimals' | 'notAnAmount';
+  | 'empty'
+  | 'minus'
+  | 'dotAfterSign'
+  | 'severalNumbers'
+  | 'decimalsOrThousands'
+  | 'tooManyDecimals'
+  | 'notAnAmount';
 
 type AmountReading = { minor: number } | { problem: AmountProblem };
 
@@ -12,33 +18,31 @@ interface NumberParts {
   fraction: string | null;
 }
 
-// The cent sign is left in, so that "50¢" is refused and not read as 50.00.
-const CURRENCY_SIGN = /^(?!¢)\p{Sc}|(?!¢)\p{Sc}$/gu;
 const MINUS = /^[-−–]|[-−–]$/;
-const LAST_MARK = /^([\d., ]*)([.,٫])(\d*)$/;
+const LAST_MARK = /^([\d.,'٬ ]*)([.,٫])(\d*)$/;
 const UNGROUPED = /^\d*$/;
-const WESTERN_GROUPING = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$/;
-const INDIAN_GROUPING = /^[1-9]\d?([., ])(\d{2}\1)+\d{3}$/;
+const WESTERN_GROUPING = /^[1-9]\d{0,2}([.,'٬ ])\d{3}(\1\d{3})*$/;
+const INDIAN_GROUPING = /^[1-9]\d?([.,'٬ ])(\d{2}\1)+\d{3}$/;
+const ONE_MARK_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}([.,٬])\d{3}$/;
+const DIGITS_ON_TWO_LINES = /\p{Nd}\P{Nd}*[\t\n\r]\P{Nd}*\p{Nd}/u;
+const NUMBERS_SIDE_BY_SIDE = /^(\d{1,3} \d{3}|[1-9]\d\d( [1-9]\d\d)+)$/;
 
-function withoutAffix(text: string, affix: string): string {
-  if (text.startsWith(affix)) {
-    return text.slice(affix.length).trim();
-  }
-  return text.endsWith(affix) ? text.slice(0, -affix.length).trim() : text;
+/** A field of one line turns pasted lines into words, so "500 600" may be two amounts. */
+function mayBeSeveralNumbers(
+  typed: string,
+  bare: string,
+  money: MoneyFormat,
+): boolean {
+  return (
+    DIGITS_ON_TWO_LINES.test(typed) ||
+    (NUMBERS_SIDE_BY_SIDE.test(bare) && money.groupMark !== ' ')
+  );
 }
 
-/** Drops what people write around a number: "Rs. 500/-" becomes "500". */
-export function bareNumber(typed: string, money: MoneyFormat): string {
-  const text = toLatinDigits(tidy(typed))
-    .toLowerCase()
-    .replace(/ ?\/-$/, '')
-    .replaceAll('٬', ' ');
-  // A symbol of one letter is left in: "12k" is more likely 12,000 than 12 kyat.
-  const names = [money.currency, money.symbol, 'Rs.', 'Rs']
-    .filter(name => name.length > 1)
-    .sort((a, b) => b.length - a.length)
-    .map(name => name.toLowerCase());
-  return names.reduce(withoutAffix, text).replace(CURRENCY_SIGN, '').trim();
+/** In Libya, "7.250" is how both 7¼ dinars and 7,250 are written. */
+function mayBeDecimalsOrThousands(bare: string, money: MoneyFormat): boolean {
+  const mark = ONE_MARK_BEFORE_THREE_DIGITS.exec(bare)?.[1];
+  return money.hasThreeDecimals && mark === money.groupMark;
 }
 
 function splitAtDecimalMark(bare: string, money: MoneyFormat): NumberParts {
@@ -48,7 +52,8 @@ function splitAtDecimalMark(bare: string, money: MoneyFormat): NumberParts {
   }
   const [, before, mark, after] = match;
   const isRepeated = before.includes(mark);
-  const groupsThousands = mark === money.groupMark && after.length === 3;
+  const groupsThousands =
+    mark === money.groupMark && ONE_MARK_BEFORE_THREE_DIGITS.test(bare);
   return isRepeated || groupsThousands
     ? { whole: bare, fraction: null }
     : { whole: before, fraction: after };
@@ -60,29 +65,43 @@ export function digitsOf(bare: string, money: MoneyFormat): NumberParts | null {
   const isWellGrouped = [UNGROUPED, WESTERN_GROUPING, INDIAN_GROUPING].some(
     pattern => pattern.test(whole),
   );
-  return isWellGrouped ? { whole: whole.replace(/\D/g, ''), fraction } : null;
+  return isWellGrouped && /\d/.test(bare)
+    ? { whole: whole.replace(/\D/g, ''), fraction }
+    : null;
+}
+
+function toHundredths(
+  { whole, fraction }: NumberParts,
+  money: MoneyFormat,
+): AmountReading {
+  const decimals = (fraction ?? '').padEnd(2, '0');
+  const beyond = decimals.slice(2);
+  const fits = beyond === '' || (beyond === '0' && money.hasThreeDecimals);
+  return fits
+    ? { minor: Number(whole + decimals.slice(0, 2)) }
+    : { problem: 'tooManyDecimals' };
 }
 
 /** Reads typed or pasted text straight into hundredths, with no rounding. */
 export function readAmount(typed: string, money: MoneyFormat): AmountReading {
-  if (/^[.,٫]?$/.test(tidy(typed))) {
+  const text = plainlyWritten(typed);
+  if (/^[.,٫]?$/.test(text)) {
     return { problem: 'empty' };
   }
   const bare = bareNumber(typed, money);
   if (MINUS.test(bare)) {
-    return { problem: 'negative' };
+    return { problem: 'minus' };
   }
   // "₹.75" is 0.75 to some people, and 75 to those who write "Rs.75".
-  if (bare.startsWith('.') && !tidy(typed).startsWith('.')) {
+  if (bare.startsWith('.') && !text.startsWith('.')) {
     return { problem: 'dotAfterSign' };
   }
+  if (mayBeSeveralNumbers(typed, bare, money)) {
+    return { problem: 'severalNumbers' };
+  }
+  if (mayBeDecimalsOrThousands(bare, money)) {
+    return { problem: 'decimalsOrThousands' };
+  }
   const digits = digitsOf(bare, money);
-  if (!digits || !/\d/.test(bare)) {
-    return { problem: 'notAnAmount' };
-  }
-  const fraction = digits.fraction ?? '';
-  if (fraction.length > 2) {
-    return { problem: 'tooManyDecimals' };
-  }
-  return { minor: Number(digits.whole + fraction.padEnd(2, '0')) };
+  return digits ? toHundredths(digits, money) : { problem: 'notAnAmount' };
 }

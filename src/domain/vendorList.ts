@@ -1,8 +1,9 @@
 import { balanceOf } from './balances';
 import { dayOf } from './days';
+import { toLatinDigits } from './digits';
 import { lastDayOf } from './entryOrder';
 import type { Day, Ledger, Vendor } from './records';
-import { compareIso, fold, toLatinDigits } from './text';
+import { compareAsText, fold } from './text';
 
 /** A vendor with its balance, and what the list sorts and searches it by. */
 export interface VendorStanding {
@@ -56,8 +57,8 @@ export function payablesOf(balances: { balanceMinor: number }[]): Payables {
 export function sortByRecent(standings: VendorStanding[]): VendorStanding[] {
   return [...standings].sort(
     (a, b) =>
-      compareIso(b.lastActive, a.lastActive) ||
-      compareIso(b.vendor.updatedAt, a.vendor.updatedAt),
+      compareAsText(b.lastActive, a.lastActive) ||
+      compareAsText(b.vendor.updatedAt, a.vendor.updatedAt),
   );
 }
 

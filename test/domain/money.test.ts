@@ -13,11 +13,11 @@ test.each([
   expect(createMoneyFormat('en-US', currency).withSymbol(120050)).toBe(shown);
 });
 
-test('a currency is listed by code and name', () => {
-  expect(CURRENCIES).toContainEqual({
-    value: 'INR',
-    label: 'INR · Indian Rupee',
-  });
+test.each([
+  ['INR', 'INR · Indian Rupee'],
+  ['XCG', 'XCG · Caribbean Guilder'],
+])('%s is listed by code and name', (value, label) => {
+  expect(CURRENCIES).toContainEqual({ value, label });
 });
 
 test.each(['XAU', 'USN', 'XDR', 'XTS', 'XXX'])(

@@ -57,6 +57,16 @@ describe('the amount', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12k');
   });
 
+  test('of a purchase with a minus tells how to record returned goods', async () => {
+    await openLedger();
+
+    await addEntry('+ Purchase', '-200');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'For returned goods, record a payment with a note',
+    );
+  });
+
   test('has its error announced', async () => {
     await openLedger();
 

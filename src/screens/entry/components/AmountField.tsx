@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../../components/forms/TextField';
 import { AppText } from '../../../components/ui/AppText';
 import { Pill } from '../../../components/ui/Pill';
+import { checkEntryAmount } from '../../../domain/amountRules';
 import { balanceAfter, balanceWithout } from '../../../domain/balances';
-import { checkEntryAmount } from '../../../domain/fieldRules';
 import type { EntryValues } from '../../../domain/formRules';
 import { toFieldText } from '../../../domain/money';
 import type { Ledger } from '../../../domain/records';
@@ -41,7 +41,7 @@ export function AmountField({
     typed.length * DIGIT_WIDTH + 2 * space.md,
   );
 
-  const amount = checkEntryAmount(typed, money);
+  const amount = checkEntryAmount(typed, money, type);
   const lead = amount.error
     ? `Without this ${type}`
     : `After this ${money.withSymbol(amount.value)} ${type}`;

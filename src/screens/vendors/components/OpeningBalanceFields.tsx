@@ -5,7 +5,7 @@ import {
   type Choice,
 } from '../../../components/forms/ChoicePills';
 import { TextField } from '../../../components/forms/TextField';
-import { checkOpeningAmount } from '../../../domain/fieldRules';
+import { checkOpeningAmount } from '../../../domain/amountRules';
 import type { VendorValues } from '../../../domain/formRules';
 import type { FormControl } from '../../../hooks/useRecordForm';
 import { useMoney } from '../../../state/hooks';
