@@ -24,17 +24,6 @@ export function balanceOf({ vendor, entries }: Ledger): number {
   return entries.reduce(balanceAfter, vendor.openingBalanceMinor);
 }
 
-/** The balance as if one entry had never been recorded. */
-export function balanceWithout(
-  { vendor, entries }: Ledger,
-  entryId: string,
-): number {
-  return balanceOf({
-    vendor,
-    entries: entries.filter(entry => entry.id !== entryId),
-  });
-}
-
 export function totalsOf(entries: Entry[]): Totals {
   const totals: Totals = { purchase: 0, payment: 0 };
   for (const { type, amountMinor } of entries) {

@@ -2,9 +2,16 @@ import { groupBy } from './lists';
 import type { Day, Entry } from './records';
 import { compareAsText } from './text';
 
+/** What decides where an entry stands in its ledger. */
+export type Place = Pick<Entry, 'id' | 'date' | 'createdAt'>;
+
 // An entry moved in from another ledger can share its instant with one here.
-function byOrderEntered(a: Entry, b: Entry): number {
+function byOrderEntered(a: Place, b: Place): number {
   return compareAsText(a.createdAt, b.createdAt) || compareAsText(a.id, b.id);
+}
+
+export function comesBefore(a: Place, b: Place): boolean {
+  return (compareAsText(a.date, b.date) || byOrderEntered(a, b)) < 0;
 }
 
 /**

@@ -98,22 +98,24 @@ export function checkEntry(
   values: EntryValues,
   money: MoneyFormat,
   latestDate: Day,
-): FormCheck<EntryValues, EntryDraft> {
+): FormCheck<EntryValues, EntryDraft[]> {
   const amount = checkEntryAmount(values.amount, money, values.type);
   const note = checkOptionalText(values.note, MAX_LENGTH.note);
   const reference = checkOptionalText(values.reference, MAX_LENGTH.reference);
   const isTooLate = values.date > latestDate;
 
   return {
-    draft: {
-      id: values.id,
-      vendorId: values.vendorId,
-      type: values.type,
-      amountMinor: amount.value,
-      date: values.date,
-      note: note.value,
-      reference: reference.value,
-    },
+    draft: [
+      {
+        id: values.id,
+        vendorId: values.vendorId,
+        type: values.type,
+        amountMinor: amount.value,
+        date: values.date,
+        note: note.value,
+        reference: reference.value,
+      },
+    ],
     errors: {
       amount: amount.error,
       date: isTooLate ? 'Pick a date no later than tomorrow' : undefined,

@@ -1,5 +1,6 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
-import { MAX_TEXT_SCALE } from '../theme/textStyles';
+import { roomInsideCard } from '../theme/sizes';
+import { MAX_TEXT_SCALE, textStyles } from '../theme/textStyles';
 
 /**
  * The style of an item in a WrapRow that shares its line equally. It gets a line
@@ -18,4 +19,16 @@ export function useScaledBasis(width: number): ViewStyle {
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 260;
+}
+
+/** The height that a hint of this many characters takes in a card. */
+export function useRoomForHint(characters: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const size = textStyles.small.fontSize * Math.min(fontScale, MAX_TEXT_SCALE);
+  const characterWidth = size / 2;
+  const lineHeight = size * 1.3;
+  return (
+    Math.ceil((characters * characterWidth) / roomInsideCard(width)) *
+    lineHeight
+  );
 }

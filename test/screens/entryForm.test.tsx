@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { aPurchase, aVendor, springLedger } from '../support/builders';
+import {
+  aPayment,
+  aPurchase,
+  aVendor,
+  springLedger,
+} from '../support/builders';
 import {
   addEntry,
   balance,
@@ -22,6 +27,14 @@ describe('the amount', () => {
       autoFocus: true,
       keyboardType: 'decimal-pad',
     });
+  });
+
+  test('shows the present balance while it is empty', async () => {
+    await openLedger({ entries: [aPurchase(2_750_00)] });
+
+    await tap('+ Purchase');
+
+    expect(screen.getByText('Now: You owe ₹2,750.00')).toBeVisible();
   });
 
   test('shows how it was understood, and the balance that saving would give', async () => {
@@ -101,6 +114,45 @@ describe('"Pay in full"', () => {
     await tap(/^Payment of ₹100.00/, 'Pay in full');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1400');
+  });
+
+  describe('with later entries', () => {
+    const entries = [
+      aPurchase(1_000_00, '2026-12-01'),
+      aPayment(400_00, '2026-12-10'),
+      aPurchase(70_00, '2026-12-10'),
+      aPurchase(5_000_00, '2027-01-05'),
+    ];
+
+    test("fills in what was owed at an edited payment's place", async () => {
+      await openLedger({ entries });
+
+      await tap(/^Payment of/, 'Pay in full');
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1000');
+    });
+
+    test("fills in what was owed at the end of a new payment's day", async () => {
+      await openLedger({ entries });
+      await tap('+ Payment');
+      await pickDay('Date', '2026-12-10');
+
+      await tap('Pay in full');
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('670');
+    });
+
+    test("says that the balance under it is today's", async () => {
+      await openLedger({ entries });
+
+      await tap(/^Payment of/, 'Pay in full');
+
+      expect(
+        screen.getByText(
+          'Today, after this ₹1,000.00 payment: You owe ₹5,070.00',
+        ),
+      ).toBeVisible();
+    });
   });
 
   test.each([

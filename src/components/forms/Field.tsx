@@ -9,6 +9,8 @@ interface FieldProps extends ViewProps {
   label: string;
   optional?: boolean;
   hint?: ReactNode;
+  /** Room kept under the control, so that a changing hint moves nothing. */
+  hintHeight?: number;
   /** Worth a second look, though the form can be saved. */
   caution?: string;
   error?: string;
@@ -19,6 +21,7 @@ export function Field({
   label,
   optional,
   hint,
+  hintHeight,
   caution,
   error,
   style,
@@ -36,13 +39,18 @@ export function Field({
         )}
       </AppText>
       {children}
-      {error !== undefined && <FieldAlert kind="error" message={error} />}
-      {caution !== undefined && <FieldAlert kind="caution" message={caution} />}
-      {error === undefined && hint !== undefined && (
-        <AppText variant="small" tone="secondText">
-          {hint}
-        </AppText>
+      {(error ?? hint) !== undefined && (
+        <View style={{ minHeight: hintHeight }}>
+          {error === undefined ? (
+            <AppText variant="small" tone="secondText">
+              {hint}
+            </AppText>
+          ) : (
+            <FieldAlert kind="error" message={error} />
+          )}
+        </View>
       )}
+      {caution !== undefined && <FieldAlert kind="caution" message={caution} />}
     </View>
   );
 }

@@ -13,12 +13,15 @@ import { KeepInViewContext } from '../layout/ScrollBody';
 import { Field } from './Field';
 import { fieldStyles } from './fieldStyles';
 
-interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
+export interface TextFieldProps<
+  Values extends FieldValues,
+> extends TextInputProps {
   control: FormControl<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
   optional?: boolean;
   hint?: ReactNode;
+  hintHeight?: number;
   caution?: string;
   /** Stands inside the outline, after the text. */
   accessory?: ReactNode;
@@ -31,6 +34,7 @@ export function TextField<Values extends FieldValues>({
   label,
   optional,
   hint,
+  hintHeight,
   caution,
   accessory,
   style,
@@ -56,6 +60,7 @@ export function TextField<Values extends FieldValues>({
       label={label}
       optional={optional}
       hint={hint}
+      hintHeight={hintHeight}
       caution={caution}
       error={fieldState.error?.message}
       onLayout={() => isFocused && keepInView?.(frame.current)}

@@ -17,28 +17,26 @@ import { TypeAndDateFields } from './components/TypeAndDateFields';
 import { useEntryForm, type EntryTarget } from './useEntryForm';
 
 function EntryForm(target: EntryTarget): ReactNode {
-  const { ledger } = target;
-  const { form, stored, isSaving, isClosing, save, saveAndAddAnother, remove } =
-    useEntryForm(target);
-  const { control } = form;
-  const title = `${stored ? 'Edit' : 'New'} ${form.watch('type')}`;
+  const form = useEntryForm(target);
+  const { control, ledger, stored, isSaving } = form;
+  const title = `${stored ? 'Edit' : 'New'} ${form.values.type}`;
 
   // Stacked above the keyboard, two large buttons would leave no room for a field.
   const isCramped = useIsCramped();
 
   const secondButton = stored ? (
-    <DeleteEntryButton entry={stored} onDelete={() => remove(stored)} />
+    <DeleteEntryButton entry={stored} onDeleted={form.close} />
   ) : (
     <ActionButton
       label="Save and add another"
       outlined
-      onPress={saveAndAddAnother}
+      onPress={form.saveAndAddAnother}
     />
   );
   const buttons = (
     <WrapRow of="blocks">
       {!isCramped && secondButton}
-      <ActionButton label="Save" busy={isSaving} onPress={save} />
+      <ActionButton label="Save" busy={isSaving} onPress={form.save} />
     </WrapRow>
   );
 
@@ -49,7 +47,7 @@ function EntryForm(target: EntryTarget): ReactNode {
     >
       <ScrollBody>
         <Panel>
-          <AmountField form={form} ledger={ledger} autoFocus={!stored} />
+          <AmountField form={form} />
           <TypeAndDateFields control={control} storedDate={stored?.date} />
         </Panel>
         <Panel>
@@ -66,9 +64,9 @@ function EntryForm(target: EntryTarget): ReactNode {
         {isCramped && secondButton}
       </ScrollBody>
       <LeaveGuard
-        hasChanges={form.formState.isDirty}
+        hasChanges={form.hasChanges}
         isSaving={isSaving}
-        isClosing={isClosing}
+        isClosing={form.isClosing}
       />
     </Screen>
   );

@@ -1,24 +1,21 @@
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { v4 as uuid } from 'uuid';
 import { findEntry } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
 import { latestEntryDate } from '../../domain/fieldRules';
 import { checkEntry, type EntryValues } from '../../domain/formRules';
-import { toFieldText, type MoneyFormat } from '../../domain/money';
 import type {
-  Day,
   Entry,
   EntryDraft,
   EntryType,
   Ledger,
 } from '../../domain/records';
 import { nameEntry } from '../../domain/wording';
-import { useRecordForm } from '../../hooks/useRecordForm';
+import { useRecordForm, type FormControl } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showSuccess, showWithUndo } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
-import { addEntries, deleteEntry, editEntry } from '../../state/thunks/changes';
+import { addEntries, editEntry } from '../../state/thunks/changes';
+import { blankValues, valuesOf } from './entryValues';
 
 export interface EntryTarget {
   ledger: Ledger;
@@ -26,43 +23,21 @@ export interface EntryTarget {
   entryId?: string;
 }
 
-interface EntryForm {
-  form: UseFormReturn<EntryValues, unknown, unknown>;
+export interface EntryForm {
+  control: FormControl<EntryValues>;
+  values: EntryValues;
+  /** What saving would store, were the values valid. */
+  drafts: EntryDraft[];
+  ledger: Ledger;
   /** The entry being edited, as it was when the form opened. */
   stored: Entry | undefined;
+  hasChanges: boolean;
   isSaving: boolean;
   isClosing: () => boolean;
+  fill: (name: 'amount' | 'note', text: string) => void;
   save: () => void;
   saveAndAddAnother: () => void;
-  remove: (entry: Entry) => Promise<void>;
-}
-
-function blankValues(
-  vendorId: string,
-  type: EntryType,
-  date: Day,
-): EntryValues {
-  return {
-    id: uuid(),
-    vendorId,
-    type,
-    date,
-    amount: '',
-    note: '',
-    reference: '',
-  };
-}
-
-function valuesOf(entry: Entry, money: MoneyFormat): EntryValues {
-  return {
-    id: entry.id,
-    vendorId: entry.vendorId,
-    type: entry.type,
-    date: entry.date,
-    amount: toFieldText(entry.amountMinor, money),
-    note: entry.note ?? '',
-    reference: entry.reference ?? '',
-  };
+  close: () => void;
 }
 
 export function useEntryForm({
@@ -82,52 +57,54 @@ export function useEntryForm({
       stored
         ? valuesOf(stored, money)
         : blankValues(vendorId, type, currentDay()),
-    (values: EntryValues) =>
-      checkEntry(values, money, latestEntryDate(currentDay(), stored?.date)),
+    (typed: EntryValues) =>
+      checkEntry(typed, money, latestEntryDate(currentDay(), stored?.date)),
   );
+  const values = form.watch();
 
-  async function store(draft: EntryDraft): Promise<void> {
-    await dispatch(stored ? editEntry(draft) : addEntries([draft]));
+  async function editAndClose([draft]: EntryDraft[]): Promise<void> {
+    await dispatch(editEntry(draft));
     markInLedger(draft.id);
+    showWithUndo(`Saved the ${nameEntry(draft, money)}`);
+    close();
   }
 
-  async function storeAndClose(draft: EntryDraft): Promise<void> {
-    await store(draft);
-    if (stored) {
-      showWithUndo(`Saved the ${nameEntry(draft, money)}`);
-    }
+  async function addAndClose(drafts: EntryDraft[]): Promise<void> {
+    await dispatch(addEntries(drafts));
+    markInLedger(drafts[0].id);
     close();
   }
 
   /** Clears first, so that no digit of the next bill is lost to a slow write. */
-  async function storeAndClear(draft: EntryDraft): Promise<void> {
+  async function addAndClear(drafts: EntryDraft[]): Promise<void> {
     const typed = form.getValues();
-    form.reset(blankValues(vendorId, draft.type, draft.date), {
+    form.reset(blankValues(vendorId, typed.type, typed.date), {
       keepFieldsRef: true,
     });
     form.setFocus('amount');
     try {
-      await store(draft);
+      await dispatch(addEntries(drafts));
     } catch (error) {
       form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
       throw error;
     }
-    showSuccess(`Saved the ${nameEntry(draft, money)}`);
-  }
-
-  async function remove(entry: Entry): Promise<void> {
-    await dispatch(deleteEntry(entry));
-    showWithUndo('Entry deleted');
-    close();
+    markInLedger(drafts[0].id);
+    showSuccess(`Saved the ${nameEntry(drafts[0], money)}`);
   }
 
   return {
-    form,
+    control: form.control,
+    values,
+    drafts: checkEntry(values, money, values.date).draft,
+    ledger,
     stored,
+    hasChanges: form.formState.isDirty,
     isSaving,
     isClosing,
-    save: () => submit(storeAndClose),
-    saveAndAddAnother: () => submit(storeAndClear),
-    remove,
+    fill: (name, text) =>
+      form.setValue(name, text, { shouldDirty: true, shouldValidate: true }),
+    save: () => submit(stored ? editAndClose : addAndClose),
+    saveAndAddAnother: () => submit(addAndClear),
+    close,
   };
 }

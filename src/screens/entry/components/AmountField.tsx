@@ -1,71 +1,52 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../../components/forms/TextField';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { Pill } from '../../../components/ui/Pill';
-import { checkEntryAmount } from '../../../domain/amountRules';
-import { balanceAfter, balanceWithout } from '../../../domain/balances';
-import type { EntryValues } from '../../../domain/formRules';
+import { effectOf, surroundingsOf } from '../../../domain/entryEffect';
 import { toFieldText } from '../../../domain/money';
-import type { Ledger } from '../../../domain/records';
 import { describeBalance } from '../../../domain/wording';
-import { useScaledBasis } from '../../../hooks/textSize';
+import { useRoomForHint } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
-import { space } from '../../../theme/sizes';
 import { maxScaleOf, textStyles } from '../../../theme/textStyles';
 import { balanceTone } from '../../../theme/tones';
+import type { EntryForm } from '../useEntryForm';
+import { MoneyField, type Shortcut } from './MoneyField';
 
-interface AmountFieldProps {
-  form: UseFormReturn<EntryValues, unknown, unknown>;
-  ledger: Ledger;
-  autoFocus: boolean;
-}
-
-const DIGIT_WIDTH = 14;
+// In characters. A longer amount is set smaller, to fit beside its shortcut.
+const LONGEST_LARGE_AMOUNT = 8;
+const LONG_HINT = 78;
 
 /** The amount, with how it was understood and the balance that saving would give. */
-export function AmountField({
-  form,
-  ledger,
-  autoFocus,
-}: AmountFieldProps): ReactNode {
+export function AmountField({ form }: { form: EntryForm }): ReactNode {
+  const { control, values, drafts, ledger, stored, fill } = form;
   const money = useMoney();
-  const [id, type, typed] = useWatch({
-    control: form.control,
-    name: ['id', 'type', 'amount'],
-  });
-  const owedWithout = useMemo(() => balanceWithout(ledger, id), [ledger, id]);
-  // "Pay in full" moves under a long amount, and never covers it.
-  const roomForDigits = useScaledBasis(
-    typed.length * DIGIT_WIDTH + 2 * space.md,
+  const { id, date } = values;
+  const around = useMemo(
+    () => surroundingsOf(ledger, { id, date }, stored),
+    [ledger, id, date, stored],
   );
+  const { lead, balanceMinor } = effectOf(drafts, around, money);
 
-  const amount = checkEntryAmount(typed, money, type);
-  const lead = amount.error
-    ? `Without this ${type}`
-    : `After this ${money.withSymbol(amount.value)} ${type}`;
-  const balanceMinor = amount.error
-    ? owedWithout
-    : balanceAfter(owedWithout, { type, amountMinor: amount.value });
-
-  function payInFull(): void {
-    form.setValue('amount', toFieldText(owedWithout, money), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+  function findShortcut(): Shortcut | undefined {
+    if (values.type === 'payment' && around.owedBeforeMinor > 0) {
+      const owed = toFieldText(around.owedBeforeMinor, money);
+      return { label: 'Pay in full', onPress: () => fill('amount', owed) };
+    }
+    return undefined;
   }
 
   return (
-    <TextField
-      control={form.control}
+    <MoneyField
+      control={control}
       name="amount"
       label="Amount"
-      autoFocus={autoFocus}
-      keyboardType="decimal-pad"
+      autoFocus={!stored}
       maxFontSizeMultiplier={maxScaleOf('figure')}
-      placeholder={money.plain(0)}
-      style={[styles.amount, roomForDigits]}
+      style={[
+        styles.amount,
+        values.amount.length > LONGEST_LARGE_AMOUNT && textStyles.strong,
+      ]}
+      shortcut={findShortcut()}
+      hintHeight={useRoomForHint(LONG_HINT)}
       hint={
         <>
           {lead}:{' '}
@@ -74,19 +55,10 @@ export function AmountField({
           </AppText>
         </>
       }
-      accessory={
-        type === 'payment' &&
-        owedWithout > 0 && (
-          <View style={styles.payInFull}>
-            <Pill label="Pay in full" onPress={payInFull} />
-          </View>
-        )
-      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  amount: textStyles.figure,
-  payInFull: { marginStart: 'auto', paddingHorizontal: space.sm },
+  amount: { ...textStyles.figure, height: 52, paddingVertical: 0 },
 });

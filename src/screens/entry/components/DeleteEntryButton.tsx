@@ -3,19 +3,29 @@ import { DeleteDialog } from '../../../components/modals/DeleteDialog';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import type { Entry } from '../../../domain/records';
 import { nameEntry } from '../../../domain/wording';
-import { useMoney } from '../../../state/hooks';
+import { showWithUndo } from '../../../services/toasts';
+import { useMoney, useStoreDispatch } from '../../../state/hooks';
+import { deleteEntry } from '../../../state/thunks/changes';
 
 interface DeleteEntryButtonProps {
   entry: Entry;
-  onDelete: () => Promise<void>;
+  onDeleted: () => void;
 }
 
 export function DeleteEntryButton({
   entry,
-  onDelete,
+  onDeleted,
 }: DeleteEntryButtonProps): ReactNode {
+  const dispatch = useStoreDispatch();
   const money = useMoney();
   const [isAsking, setAsking] = useState(false);
+
+  async function remove(): Promise<void> {
+    await dispatch(deleteEntry(entry));
+    showWithUndo('Entry deleted');
+    onDeleted();
+  }
+
   return (
     <>
       <ActionButton
@@ -27,7 +37,7 @@ export function DeleteEntryButton({
       {isAsking && (
         <DeleteDialog
           question={`Delete the ${nameEntry(entry, money)}?`}
-          onDelete={onDelete}
+          onDelete={remove}
           onClose={() => setAsking(false)}
         />
       )}
