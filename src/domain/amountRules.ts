@@ -70,6 +70,14 @@ export function checkEntryAmount(
     : check;
 }
 
+/** Blank and zero both say that nothing was paid. */
+export function checkPaidAmount(
+  typed: string,
+  money: MoneyFormat,
+): FieldCheck<number> {
+  return checkAmount(typed, money, { empty: undefined });
+}
+
 export function checkOpeningAmount(
   typed: string,
   money: MoneyFormat,

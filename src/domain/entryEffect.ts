@@ -43,13 +43,16 @@ export function effectOf(
   around: Surroundings,
   money: MoneyFormat,
 ): Effect {
-  const [entry] = drafts;
+  const [entry, payment] = drafts;
   if (entry.amountMinor === 0) {
     const lead = around.isEdit ? `Now, without this ${entry.type}` : 'Now';
     return { lead, balanceMinor: around.balanceMinor };
   }
   const after = around.hasLaterEntries ? 'Today, after' : 'After';
-  const what = `this ${money.withSymbol(entry.amountMinor)} ${entry.type}`;
+  const amount = money.withSymbol(entry.amountMinor);
+  const what = payment
+    ? `${amount} bought and ${money.withSymbol(payment.amountMinor)} paid`
+    : `this ${amount} ${entry.type}`;
   return {
     lead: `${after} ${what}`,
     balanceMinor: drafts.reduce(balanceAfter, around.balanceMinor),

@@ -1,5 +1,3 @@
-import { dayAfter } from './days';
-import type { Day } from './records';
 import { tidy } from './text';
 
 /** What one field would store. With an error, the value is not to be used. */
@@ -30,10 +28,4 @@ export function checkOptionalText(
 ): FieldCheck<string | null> {
   const text = typed.trim();
   return { value: tidy(text) ? text : null, error: lengthError(text, limit) };
-}
-
-/** Tomorrow, or an entry's own later date if the clock has been set back. */
-export function latestEntryDate(today: Day, storedDate?: Day): Day {
-  const tomorrow = dayAfter(today);
-  return storedDate && storedDate > tomorrow ? storedDate : tomorrow;
 }

@@ -1,15 +1,8 @@
-import { checkEntryAmount, checkOpeningAmount } from './amountRules';
+import { checkOpeningAmount } from './amountRules';
 import { checkName, checkOptionalText } from './fieldRules';
 import { MAX_LENGTH } from './limits';
 import type { MoneyFormat } from './money';
-import type {
-  Day,
-  EntryDraft,
-  EntryType,
-  Ledgers,
-  SettingsDraft,
-  VendorDraft,
-} from './records';
+import type { Ledgers, SettingsDraft, VendorDraft } from './records';
 import { fold } from './text';
 
 /** What a form would store. The draft counts only if no field has an error. */
@@ -27,16 +20,6 @@ export interface VendorValues {
   openingSide: 'iOwe' | 'theyOwe';
   phone: string;
   note: string;
-}
-
-export interface EntryValues {
-  id: string;
-  vendorId: string;
-  type: EntryType;
-  amount: string;
-  date: Day;
-  note: string;
-  reference: string;
 }
 
 export function checkSettings(
@@ -90,37 +73,6 @@ export function checkVendor(
       openingAmount: opening.error,
       phone: phone.error,
       note: note.error,
-    },
-  };
-}
-
-export function checkEntry(
-  values: EntryValues,
-  money: MoneyFormat,
-  latestDate: Day,
-): FormCheck<EntryValues, EntryDraft[]> {
-  const amount = checkEntryAmount(values.amount, money, values.type);
-  const note = checkOptionalText(values.note, MAX_LENGTH.note);
-  const reference = checkOptionalText(values.reference, MAX_LENGTH.reference);
-  const isTooLate = values.date > latestDate;
-
-  return {
-    draft: [
-      {
-        id: values.id,
-        vendorId: values.vendorId,
-        type: values.type,
-        amountMinor: amount.value,
-        date: values.date,
-        note: note.value,
-        reference: reference.value,
-      },
-    ],
-    errors: {
-      amount: amount.error,
-      date: isTooLate ? 'Pick a date no later than tomorrow' : undefined,
-      note: note.error,
-      reference: reference.error,
     },
   };
 }

@@ -49,7 +49,7 @@ function resolverOf<Values extends FieldValues, Draft>(
   };
 }
 
-/** A form whose rules come from `domain/formRules`. */
+/** A form whose rules come from `domain/`. */
 export function useRecordForm<Values extends FieldValues, Draft>(
   getStartingValues: () => DefaultValues<Values>,
   check: Check<Values, Draft>,

@@ -12,6 +12,7 @@ import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger } from '../../state/hooks';
 import { AmountField } from './components/AmountField';
 import { DeleteEntryButton } from './components/DeleteEntryButton';
+import { PaidField } from './components/PaidField';
 import { ReferenceField } from './components/ReferenceField';
 import { TypeAndDateFields } from './components/TypeAndDateFields';
 import { useEntryForm, type EntryTarget } from './useEntryForm';
@@ -49,6 +50,9 @@ function EntryForm(target: EntryTarget): ReactNode {
         <Panel>
           <AmountField form={form} />
           <TypeAndDateFields control={control} storedDate={stored?.date} />
+          {!stored && form.values.type === 'purchase' && (
+            <PaidField form={form} />
+          )}
         </Panel>
         <Panel>
           <TextField

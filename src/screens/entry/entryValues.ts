@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import type { EntryValues } from '../../domain/formRules';
+import type { EntryValues } from '../../domain/entryRules';
 import { toFieldText, type MoneyFormat } from '../../domain/money';
 import type { Day, Entry, EntryType } from '../../domain/records';
 
@@ -16,15 +16,15 @@ export function blankValues(
     amount: '',
     note: '',
     reference: '',
+    paid: '',
+    paymentId: uuid(),
   };
 }
 
 export function valuesOf(entry: Entry, money: MoneyFormat): EntryValues {
   return {
+    ...blankValues(entry.vendorId, entry.type, entry.date),
     id: entry.id,
-    vendorId: entry.vendorId,
-    type: entry.type,
-    date: entry.date,
     amount: toFieldText(entry.amountMinor, money),
     note: entry.note ?? '',
     reference: entry.reference ?? '',

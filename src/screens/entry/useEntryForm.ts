@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { findEntry } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
-import { latestEntryDate } from '../../domain/fieldRules';
-import { checkEntry, type EntryValues } from '../../domain/formRules';
+import {
+  checkEntry,
+  latestEntryDate,
+  type EntryValues,
+} from '../../domain/entryRules';
 import type {
   Entry,
   EntryDraft,
@@ -34,7 +37,7 @@ export interface EntryForm {
   hasChanges: boolean;
   isSaving: boolean;
   isClosing: () => boolean;
-  fill: (name: 'amount' | 'note', text: string) => void;
+  fill: (name: 'amount' | 'paid' | 'note', text: string) => void;
   save: () => void;
   saveAndAddAnother: () => void;
   close: () => void;

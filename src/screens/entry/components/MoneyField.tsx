@@ -5,7 +5,7 @@ import {
   type TextFieldProps,
 } from '../../../components/forms/TextField';
 import { Pill } from '../../../components/ui/Pill';
-import type { EntryValues } from '../../../domain/formRules';
+import type { EntryValues } from '../../../domain/entryRules';
 import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
 import { space, TOUCH_TARGET } from '../../../theme/sizes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { TextField } from '../../../components/forms/TextField';
-import type { EntryValues } from '../../../domain/formRules';
+import type { EntryValues } from '../../../domain/entryRules';
 import type { Ledger } from '../../../domain/records';
 import { findRepeatedBill } from '../../../domain/repeatedBill';
 import { nameEntry } from '../../../domain/wording';
