@@ -36,3 +36,7 @@ export function lastDayOf(entries: Entry[]): Day | null {
     entries.reduce((last, { date }) => (date > last ? date : last), '') || null
   );
 }
+
+export function latestPurchaseOf(entries: Entry[]): Entry | undefined {
+  return oldestFirst(entries.filter(entry => entry.type === 'purchase')).at(-1);
+}

@@ -2,7 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { effectOf, surroundingsOf } from '../../../domain/entryEffect';
+import { latestPurchaseOf } from '../../../domain/entryOrder';
 import { toFieldText } from '../../../domain/money';
+import type { Entry } from '../../../domain/records';
 import { describeBalance } from '../../../domain/wording';
 import { useRoomForHint } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
@@ -26,10 +28,29 @@ export function AmountField({ form }: { form: EntryForm }): ReactNode {
   );
   const { lead, balanceMinor } = effectOf(drafts, around, money);
 
+  const lastPurchase = useMemo(
+    () => (stored ? undefined : latestPurchaseOf(ledger.entries)),
+    [ledger, stored],
+  );
+
+  function repeat({ amountMinor, note }: Entry): void {
+    fill('amount', toFieldText(amountMinor, money));
+    if (values.note.trim() === '') {
+      fill('note', note ?? '');
+    }
+  }
+
   function findShortcut(): Shortcut | undefined {
     if (values.type === 'payment' && around.owedBeforeMinor > 0) {
       const owed = toFieldText(around.owedBeforeMinor, money);
       return { label: 'Pay in full', onPress: () => fill('amount', owed) };
+    }
+    if (
+      values.type === 'purchase' &&
+      lastPurchase &&
+      values.amount.trim() === ''
+    ) {
+      return { label: 'Same as last', onPress: () => repeat(lastPurchase) };
     }
     return undefined;
   }
