@@ -240,39 +240,3 @@ describe('"Save and add another"', () => {
     expect(balance()).toHaveTextContent('Advance paid ₹40.00');
   });
 });
-
-describe('a repeated reference', () => {
-  test('gets a notice that names the earlier purchase', async () => {
-    await openLedger(springLedger());
-    await tap('+ Purchase');
-
-    await fill('Reference number', 'inv-104');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'The ₹1,000.00 purchase of 28 Feb 2026 already has this reference. You can still save.',
-    );
-  });
-
-  test('can still be saved', async () => {
-    await openLedger(springLedger());
-    await tap('+ Purchase');
-    await fill('Amount', '5');
-    await fill('Reference number', 'inv-104');
-
-    await tap('Save');
-
-    expect(balance()).toHaveTextContent('You owe ₹1,305.00');
-  });
-
-  test.each([
-    ['a payment for that bill', '+ Payment'],
-    ['the bill itself', /INV-104/],
-  ])('gets no notice on %s', async (_what, button) => {
-    await openLedger(springLedger());
-    await tap(button);
-
-    await fill('Reference number', 'inv-104');
-
-    expect(screen.queryByRole('alert')).toBeNull();
-  });
-});

@@ -14,6 +14,7 @@ import { AmountField } from './components/AmountField';
 import { DeleteEntryButton } from './components/DeleteEntryButton';
 import { PaidField } from './components/PaidField';
 import { ReferenceField } from './components/ReferenceField';
+import { TwinNotice } from './components/TwinNotice';
 import { TypeAndDateFields } from './components/TypeAndDateFields';
 import { useEntryForm, type EntryTarget } from './useEntryForm';
 
@@ -22,7 +23,7 @@ function EntryForm(target: EntryTarget): ReactNode {
   const { control, ledger, stored, isSaving } = form;
   const title = `${stored ? 'Edit' : 'New'} ${form.values.type}`;
 
-  // Stacked above the keyboard, two large buttons would leave no room for a field.
+  // In very large text, anything pinned beside Save would leave no room for a field.
   const isCramped = useIsCramped();
 
   const secondButton = stored ? (
@@ -44,11 +45,17 @@ function EntryForm(target: EntryTarget): ReactNode {
   return (
     <Screen
       header={<TitleBar title={title} subtitle={ledger.vendor.name} />}
-      footer={buttons}
+      footer={
+        <>
+          {!isCramped && <TwinNotice form={form} />}
+          {buttons}
+        </>
+      }
     >
       <ScrollBody>
         <Panel>
           <AmountField form={form} />
+          {isCramped && <TwinNotice form={form} />}
           <TypeAndDateFields control={control} storedDate={stored?.date} />
           {!stored && form.values.type === 'purchase' && (
             <PaidField form={form} />

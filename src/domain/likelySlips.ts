@@ -1,0 +1,39 @@
+import moment from 'moment';
+import { dayOf, noonOf } from './days';
+import { oldestFirst } from './entryOrder';
+import type { Day, Entry, EntryDraft, Ledger } from './records';
+import { fold } from './text';
+
+/** The first other purchase with this reference: is a bill being entered twice? */
+export function findRepeatedBill(
+  { entries }: Ledger,
+  entryId: string,
+  reference: string,
+): Entry | undefined {
+  const wanted = fold(reference);
+  if (wanted === '') {
+    return undefined;
+  }
+  const bills = entries.filter(
+    entry =>
+      entry.type === 'purchase' &&
+      entry.id !== entryId &&
+      fold(entry.reference ?? '') === wanted,
+  );
+  return oldestFirst(bills)[0];
+}
+
+/** Whether another entry has this one's type, amount and date. */
+export function hasTwin({ entries }: Ledger, draft: EntryDraft): boolean {
+  return entries.some(
+    ({ id, type, amountMinor, date }) =>
+      amountMinor === draft.amountMinor &&
+      date === draft.date &&
+      type === draft.type &&
+      id !== draft.id,
+  );
+}
+
+export function isOverAYearAgo(day: Day, today: Day): boolean {
+  return day < dayOf(moment(noonOf(today)).subtract(1, 'year').toDate());
+}
