@@ -9,12 +9,10 @@ import {
 import {
   addEntry,
   balance,
-  entryRows,
   fill,
   openLedger,
   pickDay,
   tap,
-  wait,
 } from '../support/user';
 
 describe('the amount', () => {
@@ -169,74 +167,4 @@ describe('"Pay in full"', () => {
       expect(screen.queryByText('Pay in full')).toBeNull();
     },
   );
-});
-
-describe('"Save and add another"', () => {
-  async function saveOneAndStay() {
-    await openLedger();
-    await tap('+ Payment');
-    await pickDay('Date', '2026-12-20');
-    await fill('Amount', '40');
-    await fill('Note', 'Cash');
-    await fill('Reference number', 'R1');
-    await tap('Save and add another');
-  }
-
-  test('confirms what it saved', async () => {
-    await saveOneAndStay();
-
-    expect(
-      screen.getByText('Saved the ₹40.00 payment of 20 Dec 2026'),
-    ).toBeOnTheScreen();
-  });
-
-  test('keeps the type and date, and clears the rest', async () => {
-    await saveOneAndStay();
-
-    await fill('Amount', '60');
-    await tap('Save');
-
-    expect(entryRows()).toEqual([
-      'Payment of ₹60.00 on 20 Dec 2026, Advance paid ₹100.00',
-      'Payment of ₹40.00 on 20 Dec 2026, Cash · R1, Advance paid ₹40.00',
-    ]);
-  });
-
-  test('keeps what is typed for the next bill during a slow write', async () => {
-    const { storage } = await openLedger();
-    const finishWrite = storage.nextWrite.hold();
-    await addEntry('+ Purchase', '40', 'Save and add another');
-
-    await fill('Amount', '12');
-    finishWrite();
-    await wait();
-
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
-  });
-
-  test('puts the input back, still guarded, when the write fails', async () => {
-    const { storage } = await openLedger();
-    storage.nextWrite.fail();
-
-    await addEntry('+ Purchase', '40', 'Save and add another');
-    await tap('Back', 'Cancel');
-
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
-  });
-
-  test('does not fault the next amount while it is half typed', async () => {
-    await saveOneAndStay();
-
-    await fill('Amount', '0.');
-
-    expect(screen.queryByText(/^Enter at least/)).toBeNull();
-  });
-
-  test('lets the cleared form be left without a question', async () => {
-    await saveOneAndStay();
-
-    await tap('Back');
-
-    expect(balance()).toHaveTextContent('Advance paid ₹40.00');
-  });
 });

@@ -16,6 +16,8 @@ interface ActionButtonProps {
   label: string;
   onPress: () => void;
   outlined?: boolean;
+  /** Sets a long label smaller, to fit half a line. */
+  compact?: boolean;
   accent?: Accent;
   icon?: IconName;
   busy?: boolean;
@@ -28,6 +30,7 @@ export function ActionButton({
   label,
   onPress,
   outlined,
+  compact,
   accent = 'green',
   icon,
   busy,
@@ -47,12 +50,22 @@ export function ActionButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor, borderColor }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        { backgroundColor, borderColor },
+        style,
+      ]}
     >
       <View style={styles.content}>
         {busy && <ActivityIndicator color={palette[tone]} />}
         {icon && !busy && <Glyph name={icon} tone={tone} />}
-        <AppText variant="strong" tone={tone} centered style={styles.label}>
+        <AppText
+          variant={compact ? 'label' : 'strong'}
+          tone={tone}
+          centered
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -79,5 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
+  compact: { paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
 });

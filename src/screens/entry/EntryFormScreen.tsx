@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
@@ -7,7 +8,7 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { WrapRow } from '../../components/layout/WrapRow';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
-import { useIsCramped } from '../../hooks/textSize';
+import { useIsCramped, useScaledBasis } from '../../hooks/textSize';
 import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger } from '../../state/hooks';
 import { AmountField } from './components/AmountField';
@@ -25,6 +26,7 @@ function EntryForm(target: EntryTarget): ReactNode {
 
   // In very large text, anything pinned beside Save would leave no room for a field.
   const isCramped = useIsCramped();
+  const half = useScaledBasis(104);
 
   const secondButton = stored ? (
     <DeleteEntryButton entry={stored} onDeleted={form.close} />
@@ -32,13 +34,16 @@ function EntryForm(target: EntryTarget): ReactNode {
     <ActionButton
       label="Save and add another"
       outlined
+      compact
       onPress={form.saveAndAddAnother}
     />
   );
   const buttons = (
     <WrapRow of="blocks">
-      {!isCramped && secondButton}
-      <ActionButton label="Save" busy={isSaving} onPress={form.save} />
+      {!isCramped && <View style={half}>{secondButton}</View>}
+      <View style={half}>
+        <ActionButton label="Save" busy={isSaving} onPress={form.save} />
+      </View>
     </WrapRow>
   );
 

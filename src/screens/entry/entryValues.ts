@@ -30,3 +30,12 @@ export function valuesOf(entry: Entry, money: MoneyFormat): EntryValues {
     reference: entry.reference ?? '',
   };
 }
+
+export function hasNoText({
+  amount,
+  paid,
+  note,
+  reference,
+}: EntryValues): boolean {
+  return [amount, paid, note, reference].every(text => text === '');
+}

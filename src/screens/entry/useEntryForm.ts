@@ -15,10 +15,11 @@ import type {
 import { nameEntry } from '../../domain/wording';
 import { useRecordForm, type FormControl } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
-import { showSuccess, showWithUndo } from '../../services/toasts';
+import { showWithUndo } from '../../services/toasts';
 import { useMoney, useStoreDispatch } from '../../state/hooks';
-import { addEntries, editEntry } from '../../state/thunks/changes';
+import { editEntry } from '../../state/thunks/changes';
 import { blankValues, valuesOf } from './entryValues';
+import { useAdding } from './useAdding';
 
 export interface EntryTarget {
   ledger: Ledger;
@@ -55,7 +56,7 @@ export function useEntryForm({
   const [stored] = useState(() =>
     entryId ? findEntry(ledger, entryId) : undefined,
   );
-  const { form, isSaving, isClosing, submit, close } = useRecordForm(
+  const recordForm = useRecordForm(
     () =>
       stored
         ? valuesOf(stored, money)
@@ -63,6 +64,8 @@ export function useEntryForm({
     (typed: EntryValues) =>
       checkEntry(typed, money, latestEntryDate(currentDay(), stored?.date)),
   );
+  const { form, isSaving, isClosing, submit, close } = recordForm;
+  const adding = useAdding(recordForm);
   const values = form.watch();
 
   async function editAndClose([draft]: EntryDraft[]): Promise<void> {
@@ -70,29 +73,6 @@ export function useEntryForm({
     markInLedger(draft.id);
     showWithUndo(`Saved the ${nameEntry(draft, money)}`);
     close();
-  }
-
-  async function addAndClose(drafts: EntryDraft[]): Promise<void> {
-    await dispatch(addEntries(drafts));
-    markInLedger(drafts[0].id);
-    close();
-  }
-
-  /** Clears first, so that no digit of the next bill is lost to a slow write. */
-  async function addAndClear(drafts: EntryDraft[]): Promise<void> {
-    const typed = form.getValues();
-    form.reset(blankValues(vendorId, typed.type, typed.date), {
-      keepFieldsRef: true,
-    });
-    form.setFocus('amount');
-    try {
-      await dispatch(addEntries(drafts));
-    } catch (error) {
-      form.reset(typed, { keepFieldsRef: true, keepDefaultValues: true });
-      throw error;
-    }
-    markInLedger(drafts[0].id);
-    showSuccess(`Saved the ${nameEntry(drafts[0], money)}`);
   }
 
   return {
@@ -106,8 +86,8 @@ export function useEntryForm({
     isClosing,
     fill: (name, text) =>
       form.setValue(name, text, { shouldDirty: true, shouldValidate: true }),
-    save: () => submit(stored ? editAndClose : addAndClose),
-    saveAndAddAnother: () => submit(addAndClear),
+    save: stored ? () => submit(editAndClose) : adding.save,
+    saveAndAddAnother: adding.saveAndAddAnother,
     close,
   };
 }

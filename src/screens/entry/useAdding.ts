@@ -1,0 +1,83 @@
+import { useRef } from 'react';
+import type { EntryValues } from '../../domain/entryRules';
+import type { EntryDraft } from '../../domain/records';
+import { nameEntry } from '../../domain/wording';
+import type { RecordForm } from '../../hooks/useRecordForm';
+import { useMarkInLedger } from '../../navigation/useMarkInLedger';
+import { showSuccess } from '../../services/toasts';
+import { useMoney, useStoreDispatch } from '../../state/hooks';
+import { addEntries } from '../../state/thunks/changes';
+import { blankValues, hasNoText } from './entryValues';
+
+interface Adding {
+  save: () => void;
+  saveAndAddAnother: () => void;
+}
+
+/** The two buttons of a form for new entries. */
+export function useAdding({
+  form,
+  submit,
+  close,
+}: RecordForm<EntryValues, EntryDraft[]>): Adding {
+  const dispatch = useStoreDispatch();
+  const money = useMoney();
+  const markInLedger = useMarkInLedger();
+  const hasSavedOne = useRef(false);
+  // Bills that were typed during a write that failed. Each waits for the one before it.
+  const waitingBills = useRef<EntryValues[]>([]);
+
+  async function addAndClose(drafts: EntryDraft[]): Promise<void> {
+    await dispatch(addEntries(drafts));
+    markInLedger(drafts[0].id);
+    close();
+  }
+
+  /** Clears first, so that no digit of the next bill is lost to a slow write. */
+  async function addAndGoOn(drafts: EntryDraft[]): Promise<void> {
+    const typed = form.getValues();
+    form.reset(blankValues(typed.vendorId, typed.type, typed.date), {
+      keepFieldsRef: true,
+    });
+    putBack(waitingBills.current.pop());
+    form.setFocus('amount');
+    try {
+      await dispatch(addEntries(drafts));
+    } catch (error) {
+      if (!hasNoText(form.getValues())) {
+        waitingBills.current.push(form.getValues());
+      }
+      putBack(typed);
+      throw error;
+    }
+    hasSavedOne.current = true;
+    markInLedger(drafts[0].id);
+    showSuccess(`Saved the ${nameEntry(drafts[0], money)}`);
+  }
+
+  function putBack(unsaved: EntryValues | undefined): void {
+    if (unsaved) {
+      form.reset(unsaved, { keepFieldsRef: true, keepDefaultValues: true });
+    }
+  }
+
+  function isAllSaved(): boolean {
+    return hasSavedOne.current && hasNoText(form.getValues());
+  }
+
+  function save(): void {
+    if (isAllSaved()) {
+      close();
+    } else {
+      submit(waitingBills.current.length > 0 ? addAndGoOn : addAndClose);
+    }
+  }
+
+  function saveAndAddAnother(): void {
+    if (!isAllSaved()) {
+      submit(addAndGoOn);
+    }
+  }
+
+  return { save, saveAndAddAnother };
+}
