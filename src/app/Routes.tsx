@@ -10,6 +10,7 @@ import { DeleteAllScreen } from '../screens/settings/DeleteAllScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { StatementScreen } from '../screens/statement/StatementScreen';
+import { VendorChoiceScreen } from '../screens/vendors/VendorChoiceScreen';
 import { VendorFormScreen } from '../screens/vendors/VendorFormScreen';
 import { VendorsScreen } from '../screens/vendors/VendorsScreen';
 import { useStoreSelector } from '../state/hooks';
@@ -44,6 +45,7 @@ export function Routes(): ReactNode {
             <Stack.Screen name="VendorForm" component={VendorFormScreen} />
             <Stack.Screen name="Ledger" component={LedgerScreen} />
             <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+            <Stack.Screen name="VendorChoice" component={VendorChoiceScreen} />
             <Stack.Screen name="Statement" component={StatementScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

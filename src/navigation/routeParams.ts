@@ -11,7 +11,14 @@ export type RouteParams = {
   /** Shows and marks the entry, which was just saved or found. */
   Ledger: { vendorId: string; entryId?: string };
   /** Edits the entry, or adds one of the type if there is no id. */
-  EntryForm: { vendorId: string; type: EntryType; entryId?: string };
+  EntryForm: {
+    vendorId: string;
+    type: EntryType;
+    entryId?: string;
+    chosenVendorId?: string;
+  };
+  /** Hands its choice back to the entry form. */
+  VendorChoice: undefined;
   Statement: { vendorId: string; period: Period | null };
   Search: undefined;
   Settings: undefined;

@@ -36,6 +36,7 @@ async function editPayment() {
 describe.each([
   ['a deleted entry', deletePayment],
   ['an edit', editPayment],
+  ['a move', () => tap(/^Payment of/, 'Vendor', /^Gupta Dairy,/, 'Save')],
   ['a deleted vendor', deleteVendor],
 ])('undoing %s', (_what, slip) => {
   test('brings back the very same records', async () => {

@@ -6,7 +6,7 @@ import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
 import { MAX_TEXT_SCALE, textStyles } from '../../theme/textStyles';
 import { useAppTheme } from '../../theme/themes';
 
-interface SearchBoxProps {
+export interface SearchBoxProps {
   label: string;
   query: string;
   onChange: (query: string) => void;

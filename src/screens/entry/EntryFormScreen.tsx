@@ -17,6 +17,7 @@ import { PaidField } from './components/PaidField';
 import { ReferenceField } from './components/ReferenceField';
 import { TwinNotice } from './components/TwinNotice';
 import { TypeAndDateFields } from './components/TypeAndDateFields';
+import { VendorField } from './components/VendorField';
 import { useEntryForm, type EntryTarget } from './useEntryForm';
 
 function EntryForm(target: EntryTarget): ReactNode {
@@ -62,6 +63,7 @@ function EntryForm(target: EntryTarget): ReactNode {
           <AmountField form={form} />
           {isCramped && <TwinNotice form={form} />}
           <TypeAndDateFields control={control} storedDate={stored?.date} />
+          {stored && <VendorField form={form} />}
           {!stored && form.values.type === 'purchase' && (
             <PaidField form={form} />
           )}

@@ -12,11 +12,12 @@ import type {
   EntryType,
   Ledger,
 } from '../../domain/records';
+import { isolate } from '../../domain/text';
 import { nameEntry } from '../../domain/wording';
 import { useRecordForm, type FormControl } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showWithUndo } from '../../services/toasts';
-import { useMoney, useStoreDispatch } from '../../state/hooks';
+import { useLedger, useMoney, useStoreDispatch } from '../../state/hooks';
 import { editEntry } from '../../state/thunks/changes';
 import { blankValues, valuesOf } from './entryValues';
 import { useAdding } from './useAdding';
@@ -32,6 +33,7 @@ export interface EntryForm {
   values: EntryValues;
   /** What saving would store, were the values valid. */
   drafts: EntryDraft[];
+  /** The ledger that saving would put it in. */
   ledger: Ledger;
   /** The entry being edited, as it was when the form opened. */
   stored: Entry | undefined;
@@ -67,11 +69,16 @@ export function useEntryForm({
   const { form, isSaving, isClosing, submit, close } = recordForm;
   const adding = useAdding(recordForm);
   const values = form.watch();
+  const chosenLedger = useLedger(values.vendorId) ?? ledger;
 
   async function editAndClose([draft]: EntryDraft[]): Promise<void> {
     await dispatch(editEntry(draft));
     markInLedger(draft.id);
-    showWithUndo(`Saved the ${nameEntry(draft, money)}`);
+    showWithUndo(
+      draft.vendorId === vendorId
+        ? `Saved the ${nameEntry(draft, money)}`
+        : `Moved to ${isolate(chosenLedger.vendor.name)}`,
+    );
     close();
   }
 
@@ -79,7 +86,7 @@ export function useEntryForm({
     control: form.control,
     values,
     drafts: checkEntry(values, money, values.date).draft,
-    ledger,
+    ledger: chosenLedger,
     stored,
     hasChanges: form.formState.isDirty,
     isSaving,

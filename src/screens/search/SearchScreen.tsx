@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
-import { TitleBar } from '../../components/layout/TitleBar';
-import { SearchBox } from '../../components/lists/SearchBox';
+import { SearchHeader } from '../../components/layout/SearchHeader';
 import { useListedQuery } from '../../hooks/useListedQuery';
 import { useStoreSelector } from '../../state/hooks';
 import { selectEntryCount } from '../../state/selectors/book';
-import { space } from '../../theme/sizes';
 import { SearchResults } from './components/SearchResults';
 
 export function SearchScreen(): ReactNode {
@@ -14,16 +11,13 @@ export function SearchScreen(): ReactNode {
   const listedQuery = useListedQuery(query, useStoreSelector(selectEntryCount));
 
   const header = (
-    <>
-      <TitleBar title="Search entries" />
-      <SearchBox
-        label="Note, reference or amount"
-        query={query}
-        onChange={setQuery}
-        autoFocus
-        style={styles.box}
-      />
-    </>
+    <SearchHeader
+      title="Search entries"
+      label="Note, reference or amount"
+      query={query}
+      onChange={setQuery}
+      autoFocus
+    />
   );
 
   return (
@@ -34,7 +28,3 @@ export function SearchScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { marginHorizontal: space.lg, marginBottom: space.lg },
-});

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
+import { BlankList } from '../../components/lists/BlankList';
 import { SearchBox } from '../../components/lists/SearchBox';
 import type { VendorOrder } from '../../domain/vendorList';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
@@ -15,11 +16,16 @@ export function VendorsScreen(): ReactNode {
   const [order, setOrder] = useState<VendorOrder>('recent');
   const openScreen = useOpenScreen();
 
-  const addVendor = useCallback(() => {
+  const openLedger = useCallback(
+    (vendorId: string) => openScreen('Ledger', { vendorId }),
+    [openScreen],
+  );
+
+  function addVendor(): void {
     // A search left in the box could hide the new vendor.
     setQuery('');
     openScreen('VendorForm', {});
-  }, [openScreen]);
+  }
 
   return (
     <Screen header={<PayablesHeader />}>
@@ -35,7 +41,15 @@ export function VendorsScreen(): ReactNode {
         order={order}
         query={query}
         onQueryChange={setQuery}
-        onAddVendor={addVendor}
+        onChoose={openLedger}
+        withNoVendors={
+          <BlankList
+            icon="storefront-outline"
+            title="No vendors yet"
+            message="Add the first shop or supplier that you buy from."
+            action={{ label: 'Add vendor', onPress: addVendor }}
+          />
+        }
       />
       <AddVendorButton onPress={addVendor} />
     </Screen>

@@ -10,7 +10,6 @@ import { initialsOf } from '../../../domain/text';
 import type { VendorStanding } from '../../../domain/vendorList';
 import { describeBalance } from '../../../domain/wording';
 import { useIsCramped, useScaledBasis } from '../../../hooks/textSize';
-import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
 import { textStyles } from '../../../theme/textStyles';
@@ -31,13 +30,14 @@ function Initials({ name }: { name: string }): ReactNode {
 
 export const VendorCard = memo(function VendorCardBody({
   standing,
+  onChoose,
 }: {
   standing: VendorStanding;
+  onChoose: (vendorId: string) => void;
 }): ReactNode {
   const { vendor, balanceMinor, lastEntryDay } = standing;
   const isCramped = useIsCramped();
   const money = useMoney();
-  const openScreen = useOpenScreen();
   const roomForName = useScaledBasis(96);
   const lastEntry = lastEntryDay && formatDay(lastEntryDay);
   const spokenActivity = lastEntry
@@ -48,7 +48,7 @@ export const VendorCard = memo(function VendorCardBody({
     <View style={styles.row}>
       <TappableCard
         label={`${vendor.name}, ${describeBalance(balanceMinor, money)}, ${spokenActivity}`}
-        onPress={() => openScreen('Ledger', { vendorId: vendor.id })}
+        onPress={() => onChoose(vendor.id)}
         contentStyle={styles.content}
       >
         {!isCramped && <Initials name={vendor.name} />}

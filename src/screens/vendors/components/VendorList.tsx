@@ -1,7 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
+import { NothingMatches } from '../../../components/lists/BlankList';
 import { LongList, useBackToTop } from '../../../components/lists/LongList';
 import {
   searchVendors,
@@ -21,20 +21,16 @@ interface VendorListProps {
   order: VendorOrder;
   query: string;
   onQueryChange: (query: string) => void;
-  onAddVendor: () => void;
+  onChoose: (vendorId: string) => void;
+  withNoVendors?: ReactElement;
 }
 
-function renderVendor({
-  item,
-}: ListRenderItemInfo<VendorStanding>): ReactElement {
-  return <VendorCard standing={item} />;
-}
-
-export const VendorList = memo(function VendorListBody({
+export function VendorList({
   order,
   query,
   onQueryChange,
-  onAddVendor,
+  onChoose,
+  withNoVendors,
 }: VendorListProps): ReactNode {
   const all = useStoreSelector(
     order === 'name' ? selectVendorsByName : selectVendorsByRecent,
@@ -42,31 +38,26 @@ export const VendorList = memo(function VendorListBody({
   const listed = useMemo(() => searchVendors(all, query), [all, query]);
   const list = useBackToTop<VendorStanding>(`${all.length} ${order} ${query}`);
 
-  const blank =
-    all.length > 0 ? (
-      <NothingMatches label="Clear search" onClear={() => onQueryChange('')} />
-    ) : (
-      <BlankList
-        icon="storefront-outline"
-        title="No vendors yet"
-        message="Add the first shop or supplier that you buy from."
-        action={{
-          label: 'Add vendor',
-          onPress: onAddVendor,
-        }}
-      />
-    );
+  const renderVendor = useCallback(
+    ({ item }: ListRenderItemInfo<VendorStanding>) => (
+      <VendorCard standing={item} onChoose={onChoose} />
+    ),
+    [onChoose],
+  );
+  const nothingMatches = (
+    <NothingMatches label="Clear search" onClear={() => onQueryChange('')} />
+  );
 
   return (
     <LongList
       ref={list}
       data={listed}
       renderItem={renderVendor}
-      ListEmptyComponent={blank}
+      ListEmptyComponent={all.length > 0 ? nothingMatches : withNoVendors}
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: {
