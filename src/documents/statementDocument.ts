@@ -18,9 +18,10 @@ import {
   tiles,
   type Block,
 } from './blocks';
+import { fileNameOf } from './fileName';
 import { pagedDocument } from './pagedDocument';
 import type { PageSetup } from './paper';
-import { safeForFileName, type PrintJob } from './printJob';
+import type { PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
 const TITLE = 'Statement of account';
@@ -111,28 +112,22 @@ function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
   ];
 }
 
-function fileNameOf({ vendorName, period, asOf }: Statement): string {
-  const name = safeForFileName(vendorName) || 'Vendor';
-  const dates = period ? `${period.from} to ${period.to}` : `to ${asOf}`;
-  return `Statement - ${name} - ${dates}.pdf`;
-}
-
 export function statementDocument(
   statement: Statement,
   money: MoneyFormat,
   today: Day,
   setup: PageSetup,
 ): PrintJob {
+  const { vendorName, period, asOf } = statement;
+  const dates = period ? `${period.from} to ${period.to}` : `to ${asOf}`;
   return {
-    fileName: fileNameOf(statement),
+    fileName: fileNameOf('Statement', vendorName, dates, 'pdf'),
     html: pagedDocument({
       setup,
       title: TITLE,
       madeOn: today,
       firstHeading: firstHeading(statement, money),
-      laterHeading: [
-        runningHead(statement.vendorName, describeCoverage(statement)),
-      ],
+      laterHeading: [runningHead(vendorName, describeCoverage(statement))],
       columns: COLUMNS,
       rows: tableRows(statement, money),
       carryOver: broughtForward,

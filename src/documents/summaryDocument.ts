@@ -5,9 +5,10 @@ import type { Summary, SummaryLine } from '../domain/summary';
 import { formatPhone } from '../domain/text';
 import { countOfVendors, markAdvance, TOTAL_LABELS } from '../domain/wording';
 import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
+import { fileNameOf } from './fileName';
 import { pagedDocument } from './pagedDocument';
 import type { PageSetup } from './paper';
-import { safeForFileName, type PrintJob } from './printJob';
+import type { PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
 const TITLE = 'Summary of balances';
@@ -58,7 +59,7 @@ export function summaryDocument(
   const { businessName, lines, payableMinor, advancesMinor } = summary;
   const advances = money.withSymbol(advancesMinor);
   return {
-    fileName: `Balances - ${safeForFileName(businessName)} - ${today}.pdf`,
+    fileName: fileNameOf('Balances', businessName, today, 'pdf'),
     html: pagedDocument({
       setup,
       title: TITLE,
