@@ -54,21 +54,25 @@ function entryRow(
   };
 }
 
-function tableRows(statement: Statement, money: MoneyFormat): Row[] {
+function entryRows({ rows }: Statement, money: MoneyFormat): Row[] {
+  return rows.length > 0
+    ? rows.map(row => entryRow(row, money))
+    : [{ kind: 'plain', cells: ['', NO_TRANSACTIONS, '', '', '', ''] }];
+}
+
+function openingRow(statement: Statement, money: MoneyFormat): Row {
   const from = statement.period ? formatDay(statement.period.from) : '';
   const opening = markAdvance(statement.openingMinor, money.plain);
+  return {
+    kind: 'carried',
+    cells: [from, 'Opening balance', '', '', '', opening],
+  };
+}
+
+function totalRow(statement: Statement, money: MoneyFormat): Row {
   const totals = ENTRY_TYPES.map(type => money.plain(statement.totals[type]));
   const closing = markAdvance(statement.closingMinor, money.plain);
-  const entries: Row[] =
-    statement.rows.length > 0
-      ? statement.rows.map(row => entryRow(row, money))
-      : [{ kind: 'plain', cells: ['', NO_TRANSACTIONS, '', '', '', ''] }];
-
-  return [
-    { kind: 'carried', cells: [from, 'Opening balance', '', '', '', opening] },
-    ...entries,
-    { kind: 'total', cells: ['', 'Total', '', ...totals, closing] },
-  ];
+  return { kind: 'total', cells: ['', 'Total', '', ...totals, closing] };
 }
 
 function broughtForward({ cells }: Row): Row {
@@ -79,10 +83,14 @@ function broughtForward({ cells }: Row): Row {
   };
 }
 
-function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
+function firstHeading(
+  statement: Statement,
+  money: MoneyFormat,
+  pageWidth: number,
+): Block[] {
   const { withSymbol } = money;
   return [
-    masthead(statement.businessName, TITLE),
+    masthead(statement.businessName, TITLE, pageWidth),
     facts(
       {
         label: 'Vendor',
@@ -94,21 +102,25 @@ function firstHeading(statement: Statement, money: MoneyFormat): Block[] {
         value: describeCoverage(statement),
         detail: `Amounts in ${money.currency}`,
       },
+      pageWidth,
     ),
-    tiles([
-      {
-        label: 'Opening balance',
-        value: markAdvance(statement.openingMinor, withSymbol),
-      },
-      ...ENTRY_TYPES.map(type => ({
-        label: TOTAL_LABELS[type],
-        value: withSymbol(statement.totals[type]),
-      })),
-      {
-        label: 'Closing balance',
-        value: markAdvance(statement.closingMinor, withSymbol),
-      },
-    ]),
+    tiles(
+      [
+        {
+          label: 'Opening balance',
+          value: markAdvance(statement.openingMinor, withSymbol),
+        },
+        ...ENTRY_TYPES.map(type => ({
+          label: TOTAL_LABELS[type],
+          value: withSymbol(statement.totals[type]),
+        })),
+        {
+          label: 'Closing balance',
+          value: markAdvance(statement.closingMinor, withSymbol),
+        },
+      ],
+      pageWidth,
+    ),
   ];
 }
 
@@ -126,12 +138,16 @@ export function statementDocument(
       setup,
       title: TITLE,
       madeOn: today,
-      firstHeading: firstHeading(statement, money),
-      laterHeading: [runningHead(vendorName, describeCoverage(statement))],
+      firstHeading: firstHeading(statement, money, setup.width),
+      laterHeading: [
+        runningHead(vendorName, describeCoverage(statement), setup.width),
+      ],
       columns: COLUMNS,
-      rows: tableRows(statement, money),
+      openingRow: openingRow(statement, money),
+      rows: entryRows(statement, money),
       carryOver: broughtForward,
-      ending: [closingLine(closingSentence(statement, money))],
+      totalRow: totalRow(statement, money),
+      ending: [closingLine(closingSentence(statement, money), setup.width)],
     }),
   };
 }

@@ -37,17 +37,15 @@ function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
   };
 }
 
-function tableRows(summary: Summary, money: MoneyFormat): Row[] {
-  const payable = money.plain(summary.payableMinor);
-  const vendors: Row[] =
-    summary.lines.length > 0
-      ? summary.lines.map(line => vendorRow(line, money))
-      : [{ kind: 'plain', cells: ['No vendors yet', '', '', '', '', ''] }];
+function vendorRows({ lines }: Summary, money: MoneyFormat): Row[] {
+  return lines.length > 0
+    ? lines.map(line => vendorRow(line, money))
+    : [{ kind: 'plain', cells: ['No vendors yet', '', '', '', '', ''] }];
+}
 
-  return [
-    ...vendors,
-    { kind: 'total', cells: ['Total payable', '', '', '', '', payable] },
-  ];
+function totalRow({ payableMinor }: Summary, money: MoneyFormat): Row {
+  const payable = money.plain(payableMinor);
+  return { kind: 'total', cells: ['Total payable', '', '', '', '', payable] };
 }
 
 export function summaryDocument(
@@ -65,7 +63,7 @@ export function summaryDocument(
       title: TITLE,
       madeOn: today,
       firstHeading: [
-        masthead(businessName, TITLE),
+        masthead(businessName, TITLE, setup.width),
         facts(
           {
             label: 'Covers',
@@ -77,17 +75,25 @@ export function summaryDocument(
             value: formatDay(today),
             detail: `Amounts in ${money.currency}`,
           },
+          setup.width,
         ),
-        tiles([
-          { label: 'Total payable', value: money.withSymbol(payableMinor) },
-          { label: 'Advances paid', value: advances },
-        ]),
+        tiles(
+          [
+            { label: 'Total payable', value: money.withSymbol(payableMinor) },
+            { label: 'Advances paid', value: advances },
+          ],
+          setup.width,
+        ),
       ],
-      laterHeading: [runningHead(businessName, TITLE)],
+      laterHeading: [runningHead(businessName, TITLE, setup.width)],
       columns: COLUMNS,
-      rows: tableRows(summary, money),
+      rows: vendorRows(summary, money),
+      totalRow: totalRow(summary, money),
       ending: [
-        closingLine({ before: 'Advances paid ', amount: advances, after: '' }),
+        closingLine(
+          { before: 'Advances paid ', amount: advances, after: '' },
+          setup.width,
+        ),
       ],
     }),
   };

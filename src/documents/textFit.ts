@@ -1,57 +1,55 @@
-import { toLatinDigits } from '../domain/digits';
+import { characterWidth } from './characterWidths';
 
-// The phone prints in its own fonts, which we cannot measure. So these are
-// cautious guesses: a page may end early, but it must not overflow.
+/** How much wider than regular type bold type can be. */
+export const BOLD_WIDENING = 1.2;
 
-const NARROW = ' .,:;٫٬';
-const VOWEL_SIGN = /\p{M}/u;
-const WIDE_LATIN = 'mwMW@%';
-// Tamil, Malayalam, Chinese and emoji all come after this code point.
-const FIRST_WIDE_SCRIPT = '\u0B80';
-
-function characterWidth(character: string): number {
-  if (NARROW.includes(character)) {
-    return 0.35;
-  }
-  if (character >= FIRST_WIDE_SCRIPT) {
-    return 1.3;
-  }
-  if (character > '~') {
-    return VOWEL_SIGN.test(character) ? 0.35 : 1;
-  }
-  if (WIDE_LATIN.includes(character)) {
-    return 1;
-  }
-  const isSmall =
-    (character >= 'a' && character <= 'z') ||
-    (character >= '0' && character <= '9');
-  return isSmall ? 0.65 : 0.8;
-}
+const SPACE_EM = characterWidth(' ');
+// A line can end after a dash, a question mark or an emoji, and outside
+// English text after a slash.
+const BREAK_IN_WORD = /(?<=[\p{Pd}\p{So}?])|(?<=\/)(?=[^ -~])/u;
+const LETTER_WITH_SIGNS = /.\p{M}*/gu;
 
 /** The width of text on one line, in multiples of the font size. */
 export function widthInEm(text: string): number {
   let width = 0;
-  for (const character of toLatinDigits(text)) {
+  for (const character of text) {
     width += characterWidth(character);
   }
   return width;
 }
 
-/** Lines break between words, and inside a word that is longer than a line. */
+/** Wraps as a browser does: between words, then at a dash, and last between letters. */
 export function countLines(text: string, lineEm: number): number {
   let lines = 1;
   let usedEm = 0;
-  for (const word of text.split(' ')) {
-    const wordEm = widthInEm(word);
-    if (usedEm > 0 && usedEm + wordEm > lineEm) {
+
+  /** Moves to a new line if need be. False for what no line can hold. */
+  function placeWhole(part: string): boolean {
+    const partEm = widthInEm(part);
+    if (usedEm > 0 && usedEm + partEm > lineEm) {
       lines += 1;
       usedEm = 0;
     }
-    // A broken word can leave up to a character unused on each line.
-    for (usedEm += wordEm; usedEm > lineEm; usedEm -= lineEm - 1) {
-      lines += 1;
+    if (partEm > lineEm) {
+      return false;
     }
-    usedEm += characterWidth(' ');
+    usedEm += partEm;
+    return true;
+  }
+
+  function placeBroken(word: string): void {
+    for (const piece of word.split(BREAK_IN_WORD)) {
+      if (!placeWhole(piece)) {
+        piece.match(LETTER_WITH_SIGNS)?.forEach(placeWhole);
+      }
+    }
+  }
+
+  for (const word of text.split(' ')) {
+    if (!placeWhole(word)) {
+      placeBroken(word);
+    }
+    usedEm += SPACE_EM;
   }
   return lines;
 }
