@@ -1,5 +1,4 @@
 import { totalsOf, type LedgerRow, type Totals } from './balances';
-import { formatMonth } from './days';
 import { isWithin, type Period } from './periods';
 import type { Entry, EntryType } from './records';
 
@@ -45,11 +44,21 @@ export function listRows(
   };
 }
 
-/** The month's name for the first listed row of each month, else null. */
-export function monthHeading(
+export function isSameMonth(
   row: LedgerRow,
-  rowAbove: LedgerRow | undefined,
-): string | null {
-  const month = formatMonth(row.entry.date);
-  return rowAbove && formatMonth(rowAbove.entry.date) === month ? null : month;
+  other: LedgerRow | undefined,
+): boolean {
+  return (
+    other?.entry.date.startsWith(row.entry.date.slice(0, 'YYYY-MM'.length)) ??
+    false
+  );
+}
+
+/** The totals of the rows from `first` on, to the end of its month. */
+export function monthTotals(rows: LedgerRow[], first: number): Totals {
+  let end = first + 1;
+  while (isSameMonth(rows[first], rows[end])) {
+    end += 1;
+  }
+  return totalsOf(rows.slice(first, end).map(row => row.entry));
 }

@@ -1,7 +1,13 @@
 import { within } from '@testing-library/react-native';
 import { aPayment, aPurchase, aVendor } from '../support/builders';
 import { setColorScheme } from '../support/phoneSettings';
-import { balance, control, launchWith, openLedger } from '../support/user';
+import {
+  addEntry,
+  balance,
+  control,
+  launchWith,
+  openLedger,
+} from '../support/user';
 
 describe.each([
   ['light', '#B91C1C', '#15803D'],
@@ -41,3 +47,18 @@ describe.each([
     });
   });
 });
+
+test.each([
+  ['light', '#F3F4F6'],
+  ['dark', '#2D2D30'],
+])(
+  'in %s mode, a saved purchase is marked in grey',
+  async (scheme, backgroundColor) => {
+    setColorScheme(scheme);
+    await openLedger();
+
+    await addEntry('+ Purchase', '7');
+
+    expect(control(/^Purchase of/)).toHaveStyle({ backgroundColor });
+  },
+);

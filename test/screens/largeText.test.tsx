@@ -6,6 +6,7 @@ import {
   balance,
   control,
   launchWith,
+  ledgerTotals,
   openLedger,
   tap,
 } from '../support/user';
@@ -51,4 +52,10 @@ test("a search box's placeholder is one word, so that it fits", async () => {
     'placeholder',
     'Search',
   );
+});
+
+test("the ledger's totals still show", async () => {
+  await openLedger({ entries: [aPurchase(5_00)] });
+
+  expect(ledgerTotals()).toEqual(['Purchases ₹5.00', 'Payments ₹0.00']);
 });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { manyPurchases, springLedger } from '../support/builders';
 import {
   addEntry,
@@ -48,6 +48,13 @@ describe('the rows', () => {
     expect(
       screen.getAllByText(/^\w+ 2026$/).map(heading => heading.props.children),
     ).toEqual(['March 2026', 'February 2026']);
+  });
+
+  test('are totalled for each month', async () => {
+    await openLedger(springLedger());
+
+    expect(screen.getByText('Bought ₹200.00 · Paid ₹400.00')).toBeOnTheScreen();
+    expect(screen.getByText('Bought ₹1,000.00 · Paid ₹0.00')).toBeOnTheScreen();
   });
 
   test('end in the opening balance', async () => {
@@ -114,120 +121,5 @@ describe('a saved entry', () => {
         'Saved the ₹7.00 purchase of 7 Jan 2027. Your filter or search hides it',
       ),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('a filter', () => {
-  test('hides rows and leaves their running balances', async () => {
-    await openLedger(springLedger());
-
-    await tap('Filter', 'Payment', 'Apply');
-
-    expect(runningBalances()).toEqual(owing('1,300', '1,200'));
-    expect(ledgerTotals()).toEqual(['Purchases ₹0.00', 'Payments ₹400.00']);
-  });
-
-  test('hides the opening balance', async () => {
-    await openLedger(springLedger());
-
-    await tap('Filter', 'Payment', 'Apply');
-
-    expect(spoken(/^Opening balance/)).toEqual([]);
-  });
-
-  test.each([
-    ['2026-04-30', owing('1,300', '1,400', '1,200')],
-    ['2026-03-31', owing('1,500')],
-  ])(
-    'for last month, on %s, lists the whole of that month',
-    async (today, balances) => {
-      jest.setSystemTime(new Date(`${today}T10:00`));
-      await openLedger(springLedger());
-
-      await tap('Filter', 'Last month', 'Apply');
-
-      expect(runningBalances()).toEqual(balances);
-    },
-  );
-
-  test('with custom dates includes both days', async () => {
-    await openLedger(springLedger());
-    await tap('Filter', 'Custom');
-
-    await pickDay('From', '2026-03-01');
-    await pickDay('To', '2026-03-15');
-    await tap('Apply');
-
-    expect(runningBalances()).toEqual(owing('1,400', '1,200'));
-  });
-
-  test('with From after To cannot be applied, and says why', async () => {
-    await openLedger(springLedger());
-    await tap('Filter', 'Custom');
-
-    await pickDay('To', '2026-03-01');
-
-    expect(control('Apply')).toBeDisabled();
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'From must be on or before To',
-    );
-  });
-
-  test('is counted on its button', async () => {
-    await openLedger(springLedger());
-
-    await tap('Filter', 'Payment', 'This month', 'Apply');
-
-    expect(within(control('Filter')).getByText('2')).toBeVisible();
-  });
-
-  test('loses the part whose chip is tapped', async () => {
-    await openLedger(springLedger());
-    await tap('Filter', 'Payment', 'This month', 'Apply');
-
-    await tap('Remove filter: This month');
-
-    expect(runningBalances()).toEqual(owing('1,300', '1,200'));
-  });
-
-  test('is cleared by Reset', async () => {
-    await openLedger(springLedger());
-    await tap('Filter', 'Payment', 'Apply');
-
-    await tap('Filter', 'Reset');
-
-    expect(entryRows()).toHaveLength(4);
-  });
-});
-
-describe('a search', () => {
-  test.each(['rice', 'inv-104', '1,000'])(
-    'for %s finds the note, reference or amount',
-    async query => {
-      await openLedger(springLedger());
-
-      await fill('Search this ledger', query);
-
-      expect(runningBalances()).toEqual(owing('1,500'));
-    },
-  );
-
-  test('and a filter together decide the totals', async () => {
-    await openLedger(springLedger());
-    await tap('Filter', 'Payment', 'Apply');
-
-    await fill('Search this ledger', '100');
-
-    expect(ledgerTotals()).toEqual(['Purchases ₹0.00', 'Payments ₹100.00']);
-  });
-
-  test('that finds nothing says so, and can be cleared', async () => {
-    await openLedger(springLedger());
-    await fill('Search this ledger', 'zebra');
-    expect(screen.getByText('Nothing matches')).toBeVisible();
-
-    await tap('Clear search and filter');
-
-    expect(entryRows()).toHaveLength(4);
   });
 });

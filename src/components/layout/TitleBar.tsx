@@ -45,8 +45,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: space.sm,
+    padding: space.xs,
   },
   side: { width: TOUCH_TARGET, minHeight: TOUCH_TARGET },
   titles: { flex: 1, gap: 2 },

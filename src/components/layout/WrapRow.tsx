@@ -4,7 +4,7 @@ import { space } from '../../theme/sizes';
 
 interface WrapRowProps extends ViewProps {
   /** `blocks` for buttons and fields, `ends` for a text at each end. */
-  of: 'blocks' | 'pills' | 'ends';
+  of: 'blocks' | 'pills' | 'words' | 'ends';
 }
 
 /** Side by side where there is room, and stacked on small phones or with large text. */
@@ -15,6 +15,7 @@ export function WrapRow({ of, style, ...viewProps }: WrapRowProps): ReactNode {
 const SPACING = StyleSheet.create({
   blocks: { gap: space.md },
   pills: { columnGap: space.sm },
+  words: { alignItems: 'baseline' },
   ends: {
     alignItems: 'center',
     justifyContent: 'space-between',

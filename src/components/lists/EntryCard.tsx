@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { formatDay } from '../../domain/days';
 import type { Entry } from '../../domain/records';
 import {
@@ -24,6 +24,7 @@ interface EntryCardProps {
   /** Shown in a ledger. */
   runningBalanceMinor?: number;
   isMarked?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function EntryCard({
@@ -32,6 +33,7 @@ export function EntryCard({
   vendorName,
   runningBalanceMinor,
   isMarked,
+  style,
 }: EntryCardProps): ReactNode {
   const { palette } = useAppTheme();
   const money = useMoney();
@@ -54,7 +56,13 @@ export function EntryCard({
     .join(', ');
 
   return (
-    <TappableCard label={sentence} isMarked={isMarked} onPress={onPress}>
+    <TappableCard
+      label={sentence}
+      isMarked={isMarked}
+      onPress={onPress}
+      style={style}
+      contentStyle={styles.content}
+    >
       {vendorName !== undefined && (
         <AppText variant="subtitle">{vendorName}</AppText>
       )}
@@ -74,7 +82,7 @@ export function EntryCard({
         </AmountText>
       </WrapRow>
       {(details !== '' || balance !== '') && (
-        <WrapRow of="ends">
+        <WrapRow of="ends" style={styles.line}>
           <AppText variant="detail">{details}</AppText>
           <AppText variant="small" tone="secondText" style={styles.figure}>
             {balance}
@@ -86,7 +94,14 @@ export function EntryCard({
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: space.sm },
+  content: {
+    minHeight: 56,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs + 2,
+  },
+  line: { columnGap: space.sm, rowGap: 0 },
   badge: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,
@@ -94,6 +109,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   day: { flexGrow: 1 },
-
   figure: { marginStart: 'auto', textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../../theme/sizes';
 import { useAppTheme } from '../../theme/themes';
@@ -9,6 +9,8 @@ interface TappableCardProps {
   label: string;
   onPress: () => void;
   isMarked?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   contentStyle?: ViewStyle;
   children: ReactNode;
 }
@@ -17,20 +19,25 @@ export function TappableCard({
   label,
   onPress,
   isMarked,
+  disabled,
+  style,
   contentStyle,
   children,
 }: TappableCardProps): ReactNode {
   const { palette } = useAppTheme();
-  const colors = isMarked
-    ? { backgroundColor: palette.greenTint, borderColor: palette.green }
-    : { backgroundColor: palette.card, borderColor: palette.border };
+  const colors = {
+    backgroundColor: isMarked ? palette.muted : palette.card,
+    borderColor: palette.border,
+    outlineColor: palette.fieldOutline,
+  };
   return (
     <TouchableRipple
       role="button"
       aria-label={label}
       aria-selected={isMarked}
       onPress={onPress}
-      style={[styles.card, colors]}
+      disabled={disabled}
+      style={[styles.card, colors, isMarked && styles.marked, style]}
     >
       <View style={[styles.content, contentStyle]}>{children}</View>
     </TouchableRipple>
@@ -46,6 +53,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  // An outline moves nothing, as a thicker border would.
+  marked: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   content: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/sizes';
+import { useAppTheme } from '../../theme/themes';
 import { AppText } from '../ui/AppText';
 import { Glyph, type IconName } from '../ui/Glyph';
 import { TappableCard } from './TappableCard';
@@ -22,11 +23,17 @@ export function ToolButton({
   isOn,
   onPress,
 }: ToolButtonProps): ReactNode {
+  const { palette } = useAppTheme();
   const tone = isOn ? 'green' : 'text';
   return (
     <TappableCard
       label={label}
-      isMarked={isOn}
+      style={
+        isOn && {
+          backgroundColor: palette.greenTint,
+          borderColor: palette.green,
+        }
+      }
       onPress={onPress}
       contentStyle={styles.content}
     >

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
-import { NO_FILTER } from '../../domain/ledgerFilter';
+import type { Ledger } from '../../domain/records';
 import { formatPhone } from '../../domain/text';
 import { useIsKeyboardOpen } from '../../hooks/keyboard';
 import type { RouteProps } from '../../navigation/routeParams';
@@ -11,30 +11,17 @@ import { AddEntryButtons } from './components/AddEntryButtons';
 import { BalanceCard } from './components/BalanceCard';
 import { EntryList } from './components/EntryList';
 import { VendorMenu } from './components/VendorMenu';
+import { useListing } from './useListing';
 
-export function LedgerScreen({
-  route,
-  navigation,
-}: RouteProps<'Ledger'>): ReactNode {
-  const { vendorId } = route.params;
-  const ledger = useLedger(vendorId);
+function VendorLedger({ ledger }: { ledger: Ledger }): ReactNode {
+  const vendorId = ledger.vendor.id;
   const openScreen = useOpenScreen();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const listing = useListing(ledger);
   // The buttons give their room to the rows while the keyboard is up.
   const isSearching = useIsKeyboardOpen();
 
-  const isDeleted = ledger === undefined;
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.popToTop();
-    }
-  }, [isDeleted, navigation]);
-  if (isDeleted) {
-    return null;
-  }
-
   function openStatement(): void {
-    openScreen('Statement', { vendorId, period: filter.period });
+    openScreen('Statement', { vendorId, period: listing.filter.period });
   }
 
   const header = (
@@ -44,7 +31,11 @@ export function LedgerScreen({
         subtitle={formatPhone(ledger.vendor.phone)}
         right={<VendorMenu ledger={ledger} onStatement={openStatement} />}
       />
-      <BalanceCard ledger={ledger} onStatement={openStatement} />
+      <BalanceCard
+        ledger={ledger}
+        listing={listing}
+        onStatement={openStatement}
+      />
     </>
   );
 
@@ -53,7 +44,21 @@ export function LedgerScreen({
       header={header}
       footer={!isSearching && <AddEntryButtons vendorId={vendorId} />}
     >
-      <EntryList ledger={ledger} filter={filter} onFilterChange={setFilter} />
+      <EntryList ledger={ledger} listing={listing} />
     </Screen>
   );
+}
+
+export function LedgerScreen({
+  route,
+  navigation,
+}: RouteProps<'Ledger'>): ReactNode {
+  const ledger = useLedger(route.params.vendorId);
+  const isDeleted = ledger === undefined;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.popToTop();
+    }
+  }, [isDeleted, navigation]);
+  return ledger && <VendorLedger ledger={ledger} />;
 }

@@ -6,7 +6,7 @@ import { SearchBox } from '../../components/lists/SearchBox';
 import type { VendorOrder } from '../../domain/vendorList';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { space } from '../../theme/sizes';
-import { AddVendorButton } from './components/AddVendorButton';
+import { ADD_BUTTON_SIZE, AddVendorButton } from './components/AddVendorButton';
 import { PayablesHeader } from './components/PayablesHeader';
 import { SortToggle } from './components/SortToggle';
 import { VendorList } from './components/VendorList';
@@ -28,7 +28,10 @@ export function VendorsScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<PayablesHeader />}>
+    <Screen
+      header={<PayablesHeader />}
+      floatingHeight={space.lg + ADD_BUTTON_SIZE}
+    >
       <SearchBox
         label="Search vendors"
         query={query}

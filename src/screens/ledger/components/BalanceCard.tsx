@@ -4,57 +4,71 @@ import { WrapRow } from '../../../components/layout/WrapRow';
 import { BalanceFigure } from '../../../components/ui/BalanceFigure';
 import { Pill } from '../../../components/ui/Pill';
 import { balanceOf } from '../../../domain/balances';
+import type { LedgerListing } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
 import { describeBalance } from '../../../domain/wording';
 import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
 import { radius, space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
+import { ListedTotals } from './ListedTotals';
 
 interface BalanceCardProps {
   ledger: Ledger;
+  listing: LedgerListing;
   onStatement: () => void;
 }
 
-/** The all-time balance, which no filter changes. */
+/** The all-time balance, which no filter changes, over the totals. */
 export function BalanceCard({
   ledger,
+  listing,
   onStatement,
 }: BalanceCardProps): ReactNode {
   const { palette } = useAppTheme();
   const money = useMoney();
   const balanceMinor = balanceOf(ledger);
-  // The menu leads to the statement too.
-  const hasShortcut = !useIsCramped();
+  // In very large text the totals scroll with the rows, and the menu leads to the statement.
+  const isCramped = useIsCramped();
 
   return (
-    <WrapRow of="ends" style={[styles.card, { backgroundColor: palette.card }]}>
-      <View
-        accessible
-        aria-label={`Balance: ${describeBalance(balanceMinor, money)}`}
-        style={styles.balance}
-      >
-        <BalanceFigure balanceMinor={balanceMinor} variant="figure" />
-      </View>
-      {hasShortcut && (
-        <Pill
-          label="Statement"
-          icon="file-document-outline"
-          onPress={onStatement}
-        />
-      )}
-    </WrapRow>
+    <View style={[styles.card, { backgroundColor: palette.card }]}>
+      <WrapRow of="ends" style={isCramped ? styles.alone : styles.withShortcut}>
+        <WrapRow
+          accessible
+          aria-label={`Balance: ${describeBalance(balanceMinor, money)}`}
+          of="words"
+          style={styles.balance}
+        >
+          <BalanceFigure balanceMinor={balanceMinor} variant="title" />
+        </WrapRow>
+        {!isCramped && (
+          <Pill
+            label="Statement"
+            icon="file-document-outline"
+            compact
+            onPress={onStatement}
+          />
+        )}
+      </WrapRow>
+      {!isCramped && <ListedTotals listing={listing} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     marginHorizontal: space.lg,
-    marginBottom: space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    columnGap: space.xs,
+    marginBottom: space.md,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
     borderRadius: radius.tile,
   },
-  balance: { maxWidth: '100%', gap: 2 },
+  alone: { paddingTop: space.sm },
+  withShortcut: {
+    flexWrap: 'nowrap',
+    columnGap: space.xs,
+    marginBottom: -space.xs - 2,
+  },
+  balance: { flexShrink: 1 },
 });

@@ -1,61 +1,62 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList } from '../../../components/lists/LongList';
-import { rowsOf, type LedgerRow } from '../../../domain/balances';
+import type { LedgerRow } from '../../../domain/balances';
 import { findEntry } from '../../../domain/changes';
 import {
-  listRows,
-  monthHeading,
+  isSameMonth,
+  monthTotals,
   NO_FILTER,
-  type LedgerFilter,
 } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
 import { nameEntry } from '../../../domain/wording';
-import { useListedQuery } from '../../../hooks/useListedQuery';
 import { showSuccess, showWithUndo } from '../../../services/toasts';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectCanUndo } from '../../../state/selectors/book';
-import { searchLedger } from '../../../state/selectors/search';
+import { space } from '../../../theme/sizes';
+import type { Listing } from '../useListing';
 import { useMark } from '../useMark';
 import { useRowScrolling } from '../useRowScrolling';
 import { EntryRow } from './EntryRow';
 import { ListTools } from './ListTools';
+import { MonthHeading } from './MonthHeading';
 import { OpeningRow } from './OpeningRow';
 
 interface EntryListProps {
   ledger: Ledger;
-  filter: LedgerFilter;
-  onFilterChange: (filter: LedgerFilter) => void;
+  listing: Listing;
 }
 
-export function EntryList({
-  ledger,
-  filter,
-  onFilterChange,
-}: EntryListProps): ReactNode {
+export function EntryList({ ledger, listing }: EntryListProps): ReactNode {
   const money = useMoney();
   const canUndo = useStoreSelector(selectCanUndo);
-  const [query, setQuery] = useState('');
-  const listedQuery = useListedQuery(query, ledger.entries.length) ?? '';
-  const allRows = useMemo(() => rowsOf(ledger), [ledger]);
-  const listing = useMemo(
-    () => listRows(allRows, filter, searchLedger(ledger, listedQuery, money)),
-    [allRows, ledger, filter, listedQuery, money],
-  );
   const { rows } = listing;
   const { list, startIndex, bringIntoView } = useRowScrolling(rows);
   const markedId = useMark(pointOut);
   const { openingBalanceMinor } = ledger.vendor;
 
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<LedgerRow>) => (
-      <EntryRow
-        {...item}
-        month={monthHeading(item, rows[index - 1])}
-        isMarked={item.entry.id === markedId}
-      />
-    ),
+    ({ item, index }: ListRenderItemInfo<LedgerRow>) => {
+      const startsMonth = !isSameMonth(item, rows[index - 1]);
+      return (
+        <>
+          {startsMonth && (
+            <MonthHeading
+              day={item.entry.date}
+              totals={monthTotals(rows, index)}
+            />
+          )}
+          <EntryRow
+            {...item}
+            startsMonth={startsMonth}
+            endsMonth={!isSameMonth(item, rows[index + 1])}
+            isMarked={item.entry.id === markedId}
+          />
+        </>
+      );
+    },
     [rows, markedId],
   );
 
@@ -71,8 +72,8 @@ export function EntryList({
   }
 
   function showAll(): void {
-    setQuery('');
-    onFilterChange(NO_FILTER);
+    listing.setQuery('');
+    listing.setFilter(NO_FILTER);
   }
 
   return (
@@ -80,16 +81,9 @@ export function EntryList({
       ref={list}
       data={rows}
       renderItem={renderRow}
+      contentContainerStyle={styles.content}
       initialScrollIndex={startIndex}
-      ListHeaderComponent={
-        <ListTools
-          totals={listing.totals}
-          query={query}
-          onQueryChange={setQuery}
-          filter={filter}
-          onFilterChange={onFilterChange}
-        />
-      }
+      ListHeaderComponent={<ListTools listing={listing} />}
       ListEmptyComponent={
         ledger.entries.length === 0 ? (
           <BlankList
@@ -108,3 +102,7 @@ export function EntryList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg, paddingTop: space.md },
+});

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Panel } from '../../../components/ui/Panel';
 import { describeBalance } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
+import { space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
 
 export function OpeningRow({
@@ -17,7 +18,7 @@ export function OpeningRow({
     <Panel
       accessible
       aria-label={`Opening balance, ${balance}`}
-      style={{ backgroundColor: palette.muted }}
+      style={{ marginTop: space.md, backgroundColor: palette.muted }}
     >
       <WrapRow of="ends">
         <AppText variant="label">Opening balance</AppText>
