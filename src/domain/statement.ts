@@ -6,7 +6,7 @@ import type { MoneyFormat } from './money';
 import { formatPeriod, isWithin, type Period } from './periods';
 import type { Day, Ledger } from './records';
 import { isolate } from './text';
-import type { AmountSentence } from './wording';
+import { markAdvance, type AmountSentence } from './wording';
 
 /** The figures that both the preview and the PDF show. */
 export interface Statement {
@@ -68,6 +68,27 @@ export function isTooLong(statement: Statement): boolean {
 
 export function describeCoverage({ period, asOf }: Statement): string {
   return period ? formatPeriod(period) : `All entries to ${formatDay(asOf)}`;
+}
+
+/** The texts that may be the longest in the Amount and Balance columns. */
+export function longestFigures(
+  { rows, openingMinor }: Statement,
+  money: MoneyFormat,
+): { amounts: string[]; balances: string[] } {
+  let largestAmount = 0;
+  let lowestBalance = openingMinor;
+  let highestBalance = openingMinor;
+  for (const { entry, runningBalanceMinor } of rows) {
+    largestAmount = Math.max(largestAmount, entry.amountMinor);
+    lowestBalance = Math.min(lowestBalance, runningBalanceMinor);
+    highestBalance = Math.max(highestBalance, runningBalanceMinor);
+  }
+  return {
+    amounts: [money.plain(largestAmount)],
+    balances: [lowestBalance, highestBalance].map(minor =>
+      markAdvance(minor, money.plain),
+    ),
+  };
 }
 
 /** Who owes whom. */

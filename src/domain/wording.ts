@@ -85,3 +85,11 @@ export function nameEntry(
 ): string {
   return `${money.withSymbol(amountMinor)} ${type} of ${formatDay(date)}`;
 }
+
+/** "Purchase of ₹500.00 on 7 Jan 2027, Rice · INV-118" */
+export function describeEntry(entry: Entry, money: MoneyFormat): string {
+  const what = `${TYPE_LABELS[entry.type]} of ${money.withSymbol(entry.amountMinor)}`;
+  return [`${what} on ${formatDay(entry.date)}`, describeDetails(entry)]
+    .filter(Boolean)
+    .join(', ');
+}

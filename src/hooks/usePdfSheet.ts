@@ -11,7 +11,7 @@ import { useTask } from './useTask';
 
 export type WritePdf = (setup: PageSetup) => PrintJob;
 
-interface PdfSheet {
+export interface PdfSheet {
   /** What a file is being made for, if one is. */
   busyWith: SheetPurpose | null;
   open: (purpose: SheetPurpose, write: WritePdf) => void;

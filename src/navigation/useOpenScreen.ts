@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
+import type { Entry } from '../domain/records';
 import type { RouteParams } from './routeParams';
 
 type OpenScreen = <Name extends keyof RouteParams>(
@@ -18,4 +19,10 @@ export function useOpenScreen(): OpenScreen {
     },
     [navigation],
   );
+}
+
+export function useOpenEntry(): (entry: Entry) => void {
+  const openScreen = useOpenScreen();
+  return ({ id, vendorId, type }) =>
+    openScreen('EntryForm', { vendorId, type, entryId: id });
 }

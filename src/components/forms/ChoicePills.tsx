@@ -15,6 +15,7 @@ interface ChoicePillsProps<Value> {
   onChange: (value: Value) => void;
   /** Leaves less room around each label. */
   compact?: boolean;
+  disabled?: boolean;
 }
 
 export function ChoicePills<Value extends string>({
@@ -22,6 +23,7 @@ export function ChoicePills<Value extends string>({
   value,
   onChange,
   compact,
+  disabled,
 }: ChoicePillsProps<Value>): ReactNode {
   return (
     <WrapRow of="pills" role="radiogroup" style={compact && styles.compact}>
@@ -33,6 +35,7 @@ export function ChoicePills<Value extends string>({
             accessibilityRole="radio"
             selected={isChosen}
             compact={compact}
+            disabled={disabled}
             label={choice.label}
             muted={!isChosen}
             onPress={() => onChange(choice.value)}

@@ -13,6 +13,7 @@ interface DayFieldProps {
   /** Asked when the picker opens, as a form may stay open overnight. */
   getLatestDay?: () => Day;
   error?: string;
+  disabled?: boolean;
   style?: ViewStyle;
 }
 
@@ -22,6 +23,7 @@ export function DayField({
   onChange,
   getLatestDay,
   error,
+  disabled,
   style,
 }: DayFieldProps): ReactNode {
   const { DayPicker } = useServices();
@@ -40,6 +42,7 @@ export function DayField({
         label={label}
         value={formatDay(day)}
         icon="calendar-blank-outline"
+        disabled={disabled}
         onPress={() => setPicking(true)}
       />
       {isPicking && (

@@ -11,6 +11,7 @@ interface FieldButtonProps {
   label: string;
   value: string;
   icon: IconName;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -19,6 +20,7 @@ export function FieldButton({
   label,
   value,
   icon,
+  disabled,
   onPress,
 }: FieldButtonProps): ReactNode {
   const { palette } = useAppTheme();
@@ -27,6 +29,7 @@ export function FieldButton({
       role="button"
       aria-label={label}
       aria-valuetext={value}
+      disabled={disabled}
       onPress={onPress}
       style={[
         fieldStyles.outline,

@@ -19,6 +19,7 @@ import { FieldAlert } from './FieldAlert';
 interface PeriodControlProps {
   period: Period | null;
   onChange: (period: Period | null) => void;
+  disabled?: boolean;
 }
 
 const PRESETS: PeriodPreset[] = ['all', 'thisMonth', 'lastMonth', 'custom'];
@@ -27,6 +28,7 @@ const CHOICES = PRESETS.map(value => ({ value, label: PRESET_LABELS[value] }));
 export function PeriodControl({
   period,
   onChange,
+  disabled,
 }: PeriodControlProps): ReactNode {
   // Kept apart from the dates, which may be custom and still make a whole month.
   const [preset, setPreset] = useState(() => presetOf(period, currentDay()));
@@ -40,19 +42,27 @@ export function PeriodControl({
 
   return (
     <View style={styles.control}>
-      <ChoicePills choices={CHOICES} value={preset} onChange={choose} compact />
+      <ChoicePills
+        choices={CHOICES}
+        value={preset}
+        onChange={choose}
+        compact
+        disabled={disabled}
+      />
       {preset === 'custom' && period && (
         <WrapRow of="blocks">
           <DayField
             label="From"
             day={period.from}
             onChange={from => onChange({ ...period, from })}
+            disabled={disabled}
             style={half}
           />
           <DayField
             label="To"
             day={period.to}
             onChange={to => onChange({ ...period, to })}
+            disabled={disabled}
             style={half}
           />
         </WrapRow>

@@ -5,6 +5,7 @@ import type { Entry } from '../../domain/records';
 import {
   describeBalance,
   describeDetails,
+  describeEntry,
   TYPE_LABELS,
 } from '../../domain/wording';
 import { useMoney } from '../../state/hooks';
@@ -46,12 +47,7 @@ export function EntryCard({
     runningBalanceMinor === undefined
       ? ''
       : describeBalance(runningBalanceMinor, money);
-  const sentence = [
-    vendorName,
-    `${type} of ${amount} on ${day}`,
-    details,
-    balance,
-  ]
+  const sentence = [vendorName, describeEntry(entry, money), balance]
     .filter(Boolean)
     .join(', ');
 

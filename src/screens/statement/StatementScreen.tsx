@@ -13,6 +13,7 @@ import type { Ledger } from '../../domain/records';
 import { buildStatement, isTooLong } from '../../domain/statement';
 import { countOfEntries, formatCount } from '../../domain/wording';
 import { useIsCramped } from '../../hooks/textSize';
+import { usePdfSheet } from '../../hooks/usePdfSheet';
 import type { RouteProps } from '../../navigation/routeParams';
 import { useLedger, useMoney, useStoreSelector } from '../../state/hooks';
 import { selectBusinessName } from '../../state/selectors/book';
@@ -37,6 +38,9 @@ function StatementPreview({
     [ledger, businessName, period],
   );
   const canShow = !isBackwards(period) && !isTooLong(statement);
+  const pdf = usePdfSheet('Try a shorter period.');
+  // The file must be of the statement that is on screen when it arrives.
+  const isMakingPdf = pdf.busyWith !== null;
 
   // Pinned in very large text, the sentence would leave no room for the statement.
   const isCramped = useIsCramped();
@@ -60,13 +64,21 @@ function StatementPreview({
         canShow && (
           <>
             {!isCramped && sentence}
-            <PdfButtons writePdf={writePdf} />
+            <PdfButtons pdf={pdf} writePdf={writePdf} />
           </>
         )
       }
     >
-      <StatementList statement={canShow ? statement : null}>
-        <PeriodControl period={period} onChange={setPeriod} />
+      <StatementList
+        statement={statement}
+        canShow={canShow}
+        disabled={isMakingPdf}
+      >
+        <PeriodControl
+          period={period}
+          onChange={setPeriod}
+          disabled={isMakingPdf}
+        />
         {canShow && isCramped && sentence}
         {isTooLong(statement) && (
           <BlankList

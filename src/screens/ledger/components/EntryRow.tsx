@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { cardSlices } from '../../../components/lists/cardSlices';
 import { EntryCard } from '../../../components/lists/EntryCard';
 import type { LedgerRow } from '../../../domain/balances';
-import { useOpenScreen } from '../../../navigation/useOpenScreen';
+import { useOpenEntry } from '../../../navigation/useOpenScreen';
 
 interface EntryRowProps extends LedgerRow {
   startsMonth: boolean;
@@ -15,12 +15,11 @@ export const EntryRow = memo(function EntryRowBody({
   endsMonth,
   ...card
 }: EntryRowProps): ReactNode {
-  const openScreen = useOpenScreen();
-  const { id, vendorId, type } = card.entry;
+  const openEntry = useOpenEntry();
   return (
     <EntryCard
       {...card}
-      onPress={() => openScreen('EntryForm', { vendorId, type, entryId: id })}
+      onPress={() => openEntry(card.entry)}
       style={[
         !startsMonth && cardSlices.joinedAbove,
         !endsMonth && cardSlices.joinedBelow,

@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { useScaledBasis } from '../../../hooks/textSize';
-import { usePdfSheet, type WritePdf } from '../../../hooks/usePdfSheet';
+import type { PdfSheet, WritePdf } from '../../../hooks/usePdfSheet';
 
-export function PdfButtons({ writePdf }: { writePdf: WritePdf }): ReactNode {
-  const pdf = usePdfSheet('Try a shorter period.');
+interface PdfButtonsProps {
+  pdf: PdfSheet;
+  writePdf: WritePdf;
+}
+
+export function PdfButtons({ pdf, writePdf }: PdfButtonsProps): ReactNode {
   const half = useScaledBasis(132);
   return (
     <WrapRow of="blocks">

@@ -1,41 +1,54 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LongList } from '../../../components/lists/LongList';
 import type { LedgerRow } from '../../../domain/balances';
 import type { Statement } from '../../../domain/statement';
 import { space } from '../../../theme/sizes';
-import { StatementHead } from './StatementHead';
-import { StatementEntry } from './StatementLine';
+import { useColumnWidths } from '../useColumnWidths';
+import { StatementEntry } from './StatementEntry';
 import { StatementTotals } from './StatementTotals';
+import { TableHead } from './TableHead';
 
 interface StatementListProps {
-  /** Null when the period cannot be shown. */
-  statement: Statement | null;
+  statement: Statement;
+  /** False for a period that makes no statement, which leaves only `children`. */
+  canShow: boolean;
+  disabled: boolean;
   /** Scrolls with the list, above the statement. */
   children: ReactNode;
 }
 
-function renderRow({ item }: ListRenderItemInfo<LedgerRow>): ReactElement {
-  return <StatementEntry {...item} />;
-}
-
 export function StatementList({
   statement,
+  canShow,
+  disabled,
   children,
 }: StatementListProps): ReactNode {
+  const { rows } = statement;
+  const widths = useColumnWidths(statement);
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<LedgerRow>) => (
+      <StatementEntry
+        {...item}
+        widths={widths}
+        isLast={item === rows.at(-1)}
+        disabled={disabled}
+      />
+    ),
+    [rows, widths, disabled],
+  );
+
   return (
     <LongList
-      data={statement?.rows ?? []}
+      data={canShow ? rows : []}
       renderItem={renderRow}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {statement && <StatementHead statement={statement} />}
+          {canShow && <StatementTotals statement={statement} />}
+          {canShow && <TableHead statement={statement} widths={widths} />}
         </View>
-      }
-      ListFooterComponent={
-        statement && <StatementTotals statement={statement} />
       }
       contentContainerStyle={styles.content}
     />

@@ -1,33 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WrapRow } from '../../../components/layout/WrapRow';
-import { AmountText } from '../../../components/ui/AmountText';
+import { Divider } from 'react-native-paper';
 import { AppText } from '../../../components/ui/AppText';
+import { FigureLine } from '../../../components/ui/FigureLine';
+import { Panel } from '../../../components/ui/Panel';
 import { ENTRY_TYPES } from '../../../domain/records';
-import { NO_TRANSACTIONS, type Statement } from '../../../domain/statement';
+import { describeCoverage, type Statement } from '../../../domain/statement';
+import { isolate } from '../../../domain/text';
 import { markAdvance, TOTAL_LABELS } from '../../../domain/wording';
 import { useMoney } from '../../../state/hooks';
 import { space } from '../../../theme/sizes';
-import { CardSlice } from './CardSlice';
-
-function Total({
-  label,
-  amount,
-}: {
-  label: string;
-  amount: string;
-}): ReactNode {
-  return (
-    <WrapRow accessible aria-label={`${label} ${amount}`} of="ends">
-      <AppText variant="detail" tone="secondText">
-        {label}
-      </AppText>
-      <AmountText variant="label" style={styles.amount}>
-        {amount}
-      </AmountText>
-    </WrapRow>
-  );
-}
 
 export function StatementTotals({
   statement,
@@ -35,37 +17,39 @@ export function StatementTotals({
   statement: Statement;
 }): ReactNode {
   const { withSymbol } = useMoney();
+  const { businessName, vendorName, openingMinor, totals, closingMinor } =
+    statement;
   return (
-    <CardSlice part="bottom">
-      {statement.rows.length === 0 && (
-        <AppText
-          variant="detail"
-          tone="secondText"
-          centered
-          style={styles.none}
-        >
-          {NO_TRANSACTIONS}
+    <Panel style={styles.card}>
+      <View style={styles.names}>
+        <AppText variant="title">{businessName}</AppText>
+        <AppText variant="detail">Account with {isolate(vendorName)}</AppText>
+        <AppText variant="small" tone="secondText">
+          {describeCoverage(statement)}
         </AppText>
-      )}
-      <View style={styles.totals}>
-        {ENTRY_TYPES.map(type => (
-          <Total
-            key={type}
-            label={`Total ${TOTAL_LABELS[type].toLowerCase()}`}
-            amount={withSymbol(statement.totals[type])}
-          />
-        ))}
-        <Total
-          label="Closing balance"
-          amount={markAdvance(statement.closingMinor, withSymbol)}
-        />
       </View>
-    </CardSlice>
+      <FigureLine
+        label="Opening balance"
+        figure={markAdvance(openingMinor, withSymbol)}
+      />
+      {ENTRY_TYPES.map(type => (
+        <FigureLine
+          key={type}
+          label={`Total ${TOTAL_LABELS[type].toLowerCase()}`}
+          figure={withSymbol(totals[type])}
+        />
+      ))}
+      <Divider bold />
+      <FigureLine
+        isResult
+        label="Closing balance"
+        figure={markAdvance(closingMinor, withSymbol)}
+      />
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  none: { paddingTop: space.xl, paddingBottom: space.sm },
-  totals: { gap: space.sm, paddingTop: space.md },
-  amount: { marginStart: 'auto' },
+  card: { gap: space.sm },
+  names: { gap: 2, paddingBottom: space.xs },
 });
