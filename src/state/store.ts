@@ -9,6 +9,7 @@ import {
 import type { Services } from '../services/services';
 import { createQueue, type Queue } from './queue';
 import { book } from './slices/book';
+import { customPeriod } from './slices/customPeriod';
 import { undo } from './slices/undo';
 import { createBookStorage, type BookStorage } from './storage/bookStorage';
 
@@ -20,7 +21,7 @@ interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
 }
 
 // The locale is set when the store is made, and no action changes it.
-const reducer = combineSlices(book, undo, {
+const reducer = combineSlices(book, undo, customPeriod, {
   locale: (locale: string = 'en') => locale,
 });
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { manyPurchases, springLedger } from '../support/builders';
+import { aVendor, manyPurchases, springLedger } from '../support/builders';
 import {
   control,
   fill,
+  launchWith,
   openLedger,
   pickDay,
   spoken,
@@ -105,4 +106,17 @@ test('an entry edited from its row shows in the same period on return', async ()
     'Total payments ₹450.00',
     'Closing balance ₹1,250.00',
   ]);
+});
+
+test('"Custom" starts from the range last used for another vendor', async () => {
+  await launchWith(springLedger(), {
+    vendor: aVendor({ id: 'gupta', name: 'Gupta Dairy' }),
+  });
+  await tap(/^Metro Supplies,/, 'Statement', 'Custom');
+  await pickDay('From', '2025-04-01');
+  await pickDay('To', '2026-03-31');
+
+  await tap('Back', 'Back', /^Gupta Dairy,/, 'Statement', 'Custom');
+
+  expect(screen.getByText('1 Apr 2025 to 31 Mar 2026')).toBeVisible();
 });

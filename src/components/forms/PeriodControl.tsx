@@ -10,6 +10,8 @@ import {
   type PeriodPreset,
 } from '../../domain/periods';
 import { useScaledBasis } from '../../hooks/textSize';
+import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
+import { customPeriod } from '../../state/slices/customPeriod';
 import { space } from '../../theme/sizes';
 import { WrapRow } from '../layout/WrapRow';
 import { ChoicePills } from './ChoicePills';
@@ -30,14 +32,23 @@ export function PeriodControl({
   onChange,
   disabled,
 }: PeriodControlProps): ReactNode {
+  const dispatch = useStoreDispatch();
+  const lastUsed = useStoreSelector(state => state.customPeriod.lastUsed);
   // Kept apart from the dates, which may be custom and still make a whole month.
   const [preset, setPreset] = useState(() => presetOf(period, currentDay()));
   const half = useScaledBasis(138);
 
   function choose(next: PeriodPreset): void {
-    const keepsDates = next === 'custom' && period !== null;
+    const keptDates = preset === 'custom' ? period : (lastUsed ?? period);
     setPreset(next);
-    onChange(keepsDates ? period : periodOf(next, currentDay()));
+    onChange(
+      next === 'custom' && keptDates ? keptDates : periodOf(next, currentDay()),
+    );
+  }
+
+  function pickDates(dates: Period): void {
+    dispatch(customPeriod.actions.picked(dates));
+    onChange(dates);
   }
 
   return (
@@ -54,14 +65,14 @@ export function PeriodControl({
           <DayField
             label="From"
             day={period.from}
-            onChange={from => onChange({ ...period, from })}
+            onChange={from => pickDates({ ...period, from })}
             disabled={disabled}
             style={half}
           />
           <DayField
             label="To"
             day={period.to}
-            onChange={to => onChange({ ...period, to })}
+            onChange={to => pickDates({ ...period, to })}
             disabled={disabled}
             style={half}
           />
