@@ -35,6 +35,9 @@ export const NO_TRANSACTIONS = 'No transactions in this period';
 function asOfDay({ ledger, period, today }: StatementSource): Day {
   const lastEntryDay = lastDayOf(ledger.entries) ?? today;
   const lastKnownDay = lastEntryDay > today ? lastEntryDay : today;
+  if (period && period.from > lastKnownDay) {
+    return period.from;
+  }
   return period && period.to < lastKnownDay ? period.to : lastKnownDay;
 }
 

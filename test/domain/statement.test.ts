@@ -61,6 +61,15 @@ test('a period that is not over closes as of today', () => {
   expect(sentenceOf(january)).toBe('As of 7 Jan 2027, the account is settled');
 });
 
+test('a period that has not begun closes as of its first day', () => {
+  const march = aStatement(
+    {},
+    { period: { from: '2027-03-01', to: '2027-03-31' } },
+  );
+
+  expect(sentenceOf(march)).toBe('As of 1 Mar 2027, the account is settled');
+});
+
 test('an advance is told from both sides', () => {
   expect(sentenceOf(aStatement({ entries: [aPayment(299_50)] }))).toBe(
     'As of 7 Jan 2027, Metro Supplies holds an advance of ₹299.50 from Sharma Traders',
