@@ -31,6 +31,6 @@ export function FieldAlert({ kind, message }: FieldAlertProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  alert: { flexDirection: 'row', gap: space.xs },
+  alert: { width: '100%', flexDirection: 'row', gap: space.xs },
   message: { flex: 1 },
 });

@@ -78,10 +78,16 @@ export function PeriodControl({
           />
         </WrapRow>
       )}
-      {isBackwards(period) && (
-        <FieldAlert kind="error" message="From must be on or before To" />
-      )}
     </View>
+  );
+}
+
+/** For a screen's footer, where no text size can push it out of sight. */
+export function PeriodError({ period }: { period: Period | null }): ReactNode {
+  return (
+    isBackwards(period) && (
+      <FieldAlert kind="error" message="From must be on or before To" />
+    )
   );
 }
 

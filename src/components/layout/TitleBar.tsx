@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../theme/sizes';
+import { maxScaleOf } from '../../theme/textStyles';
 import { AppText } from '../ui/AppText';
 import { BackButton } from './HeaderButton';
 
@@ -31,7 +32,13 @@ export function TitleBar({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" tone="onHeader" centered numberOfLines={1}>
+          <AppText
+            variant="label"
+            tone="onHeader"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxScaleOf('title')}
+          >
             {subtitle}
           </AppText>
         ) : null}

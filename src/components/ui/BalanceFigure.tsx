@@ -22,11 +22,11 @@ export function BalanceFigure({
   return (
     <>
       <AppText variant={isSettled ? variant : 'small'} tone={tone}>
-        {balanceLabel(balanceMinor)}{' '}
+        {balanceLabel(balanceMinor)}
       </AppText>
       {!isSettled && (
         <AmountText variant={variant} tone={tone}>
-          {money.withSymbol(balanceMinor)}
+          {` ${money.withSymbol(balanceMinor)}`}
         </AmountText>
       )}
     </>

@@ -1,5 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { PeriodControl } from '../../components/forms/PeriodControl';
+import {
+  PeriodControl,
+  PeriodError,
+} from '../../components/forms/PeriodControl';
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { BlankList } from '../../components/lists/BlankList';
@@ -57,15 +60,21 @@ function StatementPreview({
     );
   }
 
+  const buttons = (
+    <>
+      {!isCramped && sentence}
+      <PdfButtons pdf={pdf} writePdf={writePdf} />
+    </>
+  );
+
   return (
     <Screen
       header={<TitleBar title="Statement" subtitle={ledger.vendor.name} />}
       footer={
-        canShow && (
-          <>
-            {!isCramped && sentence}
-            <PdfButtons pdf={pdf} writePdf={writePdf} />
-          </>
+        isBackwards(period) ? (
+          <PeriodError period={period} />
+        ) : (
+          canShow && buttons
         )
       }
     >

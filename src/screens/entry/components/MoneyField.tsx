@@ -19,19 +19,29 @@ interface MoneyFieldProps extends TextFieldProps<EntryValues> {
   shortcut: Shortcut | undefined;
 }
 
+const OWN_LINE_HEIGHT = TOUCH_TARGET + space.xl;
+
 /** An amount, with a shortcut beside it that fills it in. */
-export function MoneyField({ shortcut, ...field }: MoneyFieldProps): ReactNode {
+export function MoneyField({
+  shortcut,
+  hintHeight = 0,
+  ...field
+}: MoneyFieldProps): ReactNode {
   const money = useMoney();
-  // In very large text the shortcut has a line of its own, which stays when it goes.
+  // In very large text the shortcut has a line of its own. When it goes, the hint takes that room.
   const isCramped = useIsCramped();
+  const freedHeight = isCramped && !shortcut ? OWN_LINE_HEIGHT : 0;
   return (
     <TextField
+      hintHeight={hintHeight + freedHeight}
       keyboardType="decimal-pad"
       placeholder={money.plain(0)}
       accessory={
-        <View style={[styles.shortcut, isCramped && styles.ownLine]}>
-          {shortcut && <Pill {...shortcut} />}
-        </View>
+        shortcut && (
+          <View style={[styles.shortcut, isCramped && styles.ownLine]}>
+            <Pill {...shortcut} />
+          </View>
+        )
       }
       {...field}
     />
@@ -40,5 +50,5 @@ export function MoneyField({ shortcut, ...field }: MoneyFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   shortcut: { alignItems: 'flex-end', paddingEnd: space.sm },
-  ownLine: { width: '100%', minHeight: TOUCH_TARGET + space.xl },
+  ownLine: { width: '100%', minHeight: OWN_LINE_HEIGHT },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { BalanceFigure } from '../../../components/ui/BalanceFigure';
 import { Pill } from '../../../components/ui/Pill';
@@ -30,9 +30,16 @@ export function BalanceCard({
   const balanceMinor = balanceOf(ledger);
   // In very large text the totals scroll with the rows, and the menu leads to the statement.
   const isCramped = useIsCramped();
+  const isNarrow = useWindowDimensions().width < 360;
 
   return (
-    <View style={[styles.card, { backgroundColor: palette.card }]}>
+    <View
+      style={[
+        styles.card,
+        isNarrow && styles.wider,
+        { backgroundColor: palette.card },
+      ]}
+    >
       <WrapRow of="ends" style={isCramped ? styles.alone : styles.withShortcut}>
         <WrapRow
           accessible
@@ -45,7 +52,7 @@ export function BalanceCard({
         {!isCramped && (
           <Pill
             label="Statement"
-            icon="file-document-outline"
+            icon={isNarrow ? undefined : 'file-document-outline'}
             compact
             onPress={onStatement}
           />
@@ -64,11 +71,12 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     borderRadius: radius.tile,
   },
-  alone: { paddingTop: space.sm },
+  wider: { marginHorizontal: space.sm },
+  alone: { paddingTop: space.xs, marginBottom: -space.xs },
   withShortcut: {
     flexWrap: 'nowrap',
     columnGap: space.xs,
     marginBottom: -space.xs - 2,
   },
-  balance: { flexShrink: 1 },
+  balance: { flexShrink: 1, paddingVertical: space.xs },
 });

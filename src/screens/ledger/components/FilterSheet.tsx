@@ -4,7 +4,10 @@ import {
   type Choice,
 } from '../../../components/forms/ChoicePills';
 import { Field } from '../../../components/forms/Field';
-import { PeriodControl } from '../../../components/forms/PeriodControl';
+import {
+  PeriodControl,
+  PeriodError,
+} from '../../../components/forms/PeriodControl';
 import { Sheet } from '../../../components/modals/Sheet';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { NO_FILTER, type LedgerFilter } from '../../../domain/ledgerFilter';
@@ -34,6 +37,7 @@ export function FilterSheet({
 
   const buttons = (
     <>
+      <PeriodError period={period} />
       <ActionButton
         label="Reset"
         outlined

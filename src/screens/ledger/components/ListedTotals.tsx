@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   },
   caption: { flexShrink: 1 },
   line: { flex: 1 },
-  totals: { columnGap: space.sm, rowGap: 2 },
+  totals: { columnGap: space.xs, rowGap: 2 },
 });
