@@ -1,4 +1,4 @@
-import { tidy } from './text';
+import { hasVisibleCharacter, tidy } from './text';
 
 /** What one field would store. With an error, the value is not to be used. */
 export interface FieldCheck<Value> {
@@ -19,7 +19,10 @@ export function checkName(
   ifBlank: string,
 ): FieldCheck<string> {
   const name = tidy(typed);
-  return { value: name, error: name ? lengthError(name, limit) : ifBlank };
+  return {
+    value: name,
+    error: hasVisibleCharacter(name) ? lengthError(name, limit) : ifBlank,
+  };
 }
 
 export function checkOptionalText(

@@ -1,9 +1,9 @@
 import { checkOpeningAmount } from './amountRules';
 import { checkName, checkOptionalText } from './fieldRules';
+import { foldName } from './folding';
 import { MAX_LENGTH } from './limits';
 import type { MoneyFormat } from './money';
 import type { Ledgers, SettingsDraft, VendorDraft } from './records';
-import { fold } from './text';
 
 /** What a form would store. The draft counts only if no field has an error. */
 export interface FormCheck<Values, Draft> {
@@ -36,11 +36,13 @@ export function checkSettings(
   };
 }
 
+/** A vendor may always keep its name, even if another that is stored has it too. */
 function isNameTaken({ id, name }: VendorValues, ledgers: Ledgers): boolean {
-  const folded = fold(name);
-  return Object.values(ledgers).some(
-    ({ vendor }) => vendor.id !== id && fold(vendor.name) === folded,
+  const folded = foldName(name);
+  const holders = Object.values(ledgers).filter(
+    ({ vendor }) => foldName(vendor.name) === folded,
   );
+  return holders.length > 0 && !holders.includes(ledgers[id]);
 }
 
 export function checkVendor(

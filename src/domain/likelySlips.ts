@@ -1,8 +1,8 @@
 import moment from 'moment';
 import { dayOf, noonOf } from './days';
 import { oldestFirst } from './entryOrder';
+import { foldName } from './folding';
 import type { Day, Entry, EntryDraft, Ledger } from './records';
-import { fold } from './text';
 
 /** The first other purchase with this reference: is a bill being entered twice? */
 export function findRepeatedBill(
@@ -10,7 +10,7 @@ export function findRepeatedBill(
   entryId: string,
   reference: string,
 ): Entry | undefined {
-  const wanted = fold(reference);
+  const wanted = foldName(reference);
   if (wanted === '') {
     return undefined;
   }
@@ -18,7 +18,7 @@ export function findRepeatedBill(
     entry =>
       entry.type === 'purchase' &&
       entry.id !== entryId &&
-      fold(entry.reference ?? '') === wanted,
+      foldName(entry.reference ?? '') === wanted,
   );
   return oldestFirst(bills)[0];
 }

@@ -1,62 +1,48 @@
-import { bareNumber } from './bareNumber';
-import { toDecimalText, type MoneyFormat } from './money';
+import { foldForSearch } from './folding';
+import { toDecimalText } from './money';
 import type { Entry } from './records';
-import { fold } from './text';
-import { markLinesHolding, toColumn, type TextColumn } from './textColumn';
-import { digitsOf } from './typedAmount';
+import { withoutJoiningMarks, type Term } from './searchTerms';
 
-/** Entries with their texts prepared once, a line each, so that a keystroke only compares. */
-interface SearchIndex {
-  entries: Entry[];
-  words: TextColumn;
-  amounts: TextColumn;
+/** An entry with its texts prepared once, so that a keystroke only compares. */
+interface PreparedEntry {
+  entry: Entry;
+  text: string;
+  amount: string;
 }
 
-const UNFINISHED_GROUPING = /^\d{1,3}([., ]\d{0,3})+$/;
-
-/** A folded query has no tab, so it cannot run from a note on into a reference. */
-function wordsOf({ note, reference }: Entry): string {
-  return `${note ? fold(note) : ''}\t${reference ? fold(reference) : ''}`;
+/** Holds "INV-118" in both its forms, so that "INV118" finds it too. */
+export function prepareText(text: string): string {
+  const folded = foldForSearch(text);
+  const joined = withoutJoiningMarks(folded);
+  return joined === folded ? folded : `${folded}\n${joined}`;
 }
 
-export function indexEntries(entries: Entry[]): SearchIndex {
-  return {
-    entries,
-    words: toColumn(entries.map(wordsOf)),
-    amounts: toColumn(entries.map(entry => toDecimalText(entry.amountMinor))),
-  };
+export function prepareEntries(entries: Entry[]): PreparedEntry[] {
+  return entries.map(entry => ({
+    entry,
+    text: prepareText(`${entry.note ?? ''} ${entry.reference ?? ''}`),
+    amount: toDecimalText(entry.amountMinor),
+  }));
 }
 
-/** What the query could be a part of, in an amount written as "1200.50". */
-function amountReadings(query: string, money: MoneyFormat): string[] {
-  const bare = bareNumber(query, money);
-  const digits = /\d/.test(bare) ? digitsOf(bare, money) : null;
-  const readings = new Set<string>();
-  if (digits) {
-    const { whole, fraction } = digits;
-    readings.add(fraction === null ? whole : `${whole}.${fraction}`);
-  }
-  // "18,4" may be 18.40, or 18,450 with two keys still to come.
-  if (UNFINISHED_GROUPING.test(bare)) {
-    readings.add(bare.replaceAll(money.groupMark, ''));
-  }
-  return [...readings];
+export function holdsTerm(prepared: string, { text, joined }: Term): boolean {
+  return (
+    prepared.includes(text) || (joined !== text && prepared.includes(joined))
+  );
 }
 
-/** The entries whose note, reference or amount holds the query, in the index's order. */
+/** The entries whose note, reference and amount match every term between them. */
 export function searchEntries(
-  { entries, words, amounts }: SearchIndex,
-  query: string,
-  money: MoneyFormat,
+  entries: PreparedEntry[],
+  terms: Term[],
 ): Entry[] {
-  const text = fold(query);
-  if (text === '') {
-    return entries;
+  let found = entries;
+  for (const term of terms) {
+    found = found.filter(
+      ({ text, amount }) =>
+        holdsTerm(text, term) ||
+        term.amountStarts.some(start => amount.startsWith(start)),
+    );
   }
-  const isFound = new Array<boolean>(entries.length).fill(false);
-  markLinesHolding(words, text, isFound);
-  for (const reading of amountReadings(query, money)) {
-    markLinesHolding(amounts, reading, isFound);
-  }
-  return entries.filter((_entry, line) => isFound[line]);
+  return found.map(({ entry }) => entry);
 }

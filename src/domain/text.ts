@@ -1,9 +1,8 @@
-import { toLatinDigits } from './digits';
-
 // Direction marks and zero-width spaces come along unseen when text is pasted.
 const INVISIBLE_MARKS =
   /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
-const ASCII_ONLY = /^[ -~]*$/;
+// The listed ones are Korean fillers and the blank of Braille.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LEFT_TO_RIGHT_MARK = '\u200E';
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
@@ -16,17 +15,8 @@ export function tidy(text: string): string {
   return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
 }
 
-/** Texts that differ only in case, spacing or Unicode form fold alike. */
-export function fold(text: string): string {
-  // A first search folds every note in the book, and most need only this.
-  if (ASCII_ONLY.test(text) && !text.includes('  ')) {
-    return text.trim().toLowerCase();
-  }
-  // iOS types curly quotes where Android types straight ones.
-  return toLatinDigits(tidy(text.normalize('NFKC')))
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .toLowerCase();
+export function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE.test(text);
 }
 
 /** A note's lines as one: "Flour 2; 5 kg salt". */

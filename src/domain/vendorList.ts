@@ -3,7 +3,9 @@ import { dayOf } from './days';
 import { toLatinDigits } from './digits';
 import { lastDayOf } from './entryOrder';
 import type { Day, Ledger, Vendor } from './records';
-import { compareAsText, fold } from './text';
+import { holdsTerm, prepareText } from './search';
+import { textTermOf, wordsOf } from './searchTerms';
+import { compareAsText } from './text';
 
 /** A vendor with its balance, and what the list sorts and searches it by. */
 export interface VendorStanding {
@@ -12,7 +14,7 @@ export interface VendorStanding {
   /** From the entries themselves, as a stored `lastEntryAt` can be stale. */
   lastEntryDay: Day | null;
   lastActive: Day;
-  foldedName: string;
+  preparedName: string;
   phoneDigits: string;
 }
 
@@ -22,6 +24,10 @@ export interface Payables {
   payableMinor: number;
   advancesMinor: number;
 }
+
+// In digits.
+const PART_OF_A_PHONE = 3;
+const WHOLE_PHONE = 7;
 
 function onlyDigits(text: string): string {
   return toLatinDigits(text).replace(/\D/g, '');
@@ -35,7 +41,7 @@ export function standingOf(ledger: Ledger): VendorStanding {
     balanceMinor: balanceOf(ledger),
     lastEntryDay,
     lastActive: lastEntryDay ?? dayOf(new Date(vendor.createdAt)),
-    foldedName: fold(vendor.name),
+    preparedName: prepareText(vendor.name),
     phoneDigits: onlyDigits(vendor.phone ?? ''),
   };
 }
@@ -71,15 +77,27 @@ export function sortByName<Item extends { vendor: Vendor }>(
   );
 }
 
+/** Either number may have a country code or a leading 0 that the other lacks. */
+function matchesPhone(phoneDigits: string, typedDigits: string): boolean {
+  const [stored, typed] = [phoneDigits, typedDigits].map(digits =>
+    digits.replace(/^0+/, ''),
+  );
+  return (
+    phoneDigits.includes(typedDigits) ||
+    (typed.length >= PART_OF_A_PHONE && stored.includes(typed)) ||
+    (stored.length >= WHOLE_PHONE && typed.endsWith(stored))
+  );
+}
+
 export function searchVendors(
   standings: VendorStanding[],
   query: string,
 ): VendorStanding[] {
-  const text = fold(query);
-  const digits = /\p{L}/u.test(text) ? '' : onlyDigits(text);
+  const terms = wordsOf(query).map(textTermOf);
+  const digits = /\p{L}/u.test(query) ? '' : onlyDigits(query);
   return standings.filter(
-    ({ foldedName, phoneDigits }) =>
-      foldedName.includes(text) ||
-      (digits !== '' && phoneDigits.includes(digits)),
+    ({ preparedName, phoneDigits }) =>
+      terms.every(term => holdsTerm(preparedName, term)) ||
+      (digits !== '' && matchesPhone(phoneDigits, digits)),
   );
 }

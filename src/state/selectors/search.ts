@@ -2,58 +2,48 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { oldestFirst } from '../../domain/entryOrder';
 import type { MoneyFormat } from '../../domain/money';
 import type { Entry, Ledger, Ledgers } from '../../domain/records';
-import { indexEntries, searchEntries } from '../../domain/search';
-import { tidy } from '../../domain/text';
+import {
+  holdsTerm,
+  prepareEntries,
+  prepareText,
+  searchEntries,
+} from '../../domain/search';
+import { termsOf } from '../../domain/searchTerms';
 
-// Each of these is worked out when first needed, and lives as long as its input.
-const searchIndex = weakMapMemoize(indexEntries);
-const allNewestFirst = weakMapMemoize((ledgers: Ledgers) =>
-  oldestFirst(
-    Object.values(ledgers).flatMap(ledger => ledger.entries),
-  ).reverse(),
-);
+// A ledger is prepared for its first search, and again only once it has changed.
+const preparedLedger = weakMapMemoize(({ vendor, entries }: Ledger) => ({
+  name: prepareText(vendor.name),
+  entries: prepareEntries(entries),
+}));
 
+/** The ledger's matching entries, or null if the query is blank. */
 export function searchLedger(
   ledger: Ledger,
   query: string,
   money: MoneyFormat,
 ): Set<Entry> | null {
-  return tidy(query)
-    ? new Set(searchEntries(searchIndex(ledger.entries), query, money))
+  const terms = termsOf(query, money);
+  return terms.length > 0
+    ? new Set(searchEntries(preparedLedger(ledger).entries, terms))
     : null;
 }
 
-/** Every vendor's matching entries, newest first. */
-export function selectFoundEntries(
+/** Every vendor's matching entries, newest first. A word may be in the vendor's name too. */
+export function searchBook(
   ledgers: Ledgers,
   query: string,
   money: MoneyFormat,
 ): Entry[] {
-  const all = allNewestFirst(ledgers);
-  return tidy(query) ? searchEntries(searchIndex(all), query, money) : all;
-}
-
-/**
- * The same results, for a search that began on `indexed` and has seen edits since.
- * Only the changed ledgers are indexed again, so a save stays quick in a large book.
- */
-export function selectFoundEntriesSince(
-  indexed: Ledgers,
-  ledgers: Ledgers,
-  query: string,
-  money: MoneyFormat,
-): Entry[] {
-  const found = selectFoundEntries(indexed, query, money);
-  if (ledgers === indexed) {
-    return found;
-  }
-  const hasChanged = (vendorId: string): boolean =>
-    ledgers[vendorId] !== indexed[vendorId];
-  const stillFound = found.filter(entry => !hasChanged(entry.vendorId));
-  const foundAnew = Object.values(ledgers)
-    .filter(({ vendor }) => hasChanged(vendor.id))
-    .flatMap(({ entries }) =>
-      searchEntries(searchIndex(entries), query, money),
+  const terms = termsOf(query, money);
+  const found = Object.values(ledgers).flatMap(ledger => {
+    if (terms.length === 0) {
+      return ledger.entries;
+    }
+    const { name, entries } = preparedLedger(ledger);
+    return searchEntries(
+      entries,
+      terms.filter(term => !holdsTerm(name, term)),
     );
-  return oldestFirst([...stillFound, ...foundAnew]).reverse();
+  });
+  return oldestFirst(found).reverse();
 }

@@ -1,11 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  memo,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList, useBackToTop } from '../../../components/lists/LongList';
@@ -14,7 +8,7 @@ import type { Entry } from '../../../domain/records';
 import { countOfEntries } from '../../../domain/wording';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectEntryCount, selectLedgers } from '../../../state/selectors/book';
-import { selectFoundEntriesSince } from '../../../state/selectors/search';
+import { searchBook } from '../../../state/selectors/search';
 import { space } from '../../../theme/sizes';
 import { FoundEntry } from './FoundEntry';
 
@@ -34,10 +28,9 @@ export const SearchResults = memo(function SearchResultsBody({
   const money = useMoney();
   const ledgers = useStoreSelector(selectLedgers);
   const hasEntries = useStoreSelector(selectEntryCount) > 0;
-  const [indexed] = useState(ledgers);
   const found = useMemo(
-    () => selectFoundEntriesSince(indexed, ledgers, query, money),
-    [indexed, ledgers, query, money],
+    () => searchBook(ledgers, query, money),
+    [ledgers, query, money],
   );
   const list = useBackToTop<Entry>(query);
 
