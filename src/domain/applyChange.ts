@@ -1,4 +1,4 @@
-import type { Book, Entry, Ledger, Settings, Vendor } from './records';
+import type { Book, Entry, Ledger, Ledgers, Settings, Vendor } from './records';
 
 /**
  * One change to the book, which is stored whole or not at all. A record that is
@@ -25,11 +25,20 @@ export function idsOf(records: { id: string }[]): string[] {
 }
 
 /** The stored entries with these ids are removed or replaced. */
-export function outgoingEntryIds({
-  removeEntryIds,
-  putEntries,
-}: Change): string[] {
+function outgoingEntryIds({ removeEntryIds, putEntries }: Change): string[] {
   return [...removeEntryIds, ...idsOf(putEntries)];
+}
+
+export function touchedLedgers(ledgers: Ledgers, change: Change): Ledger[] {
+  const vendorIds = [...idsOf(change.putVendors), ...change.removeVendorIds];
+  return vendorIds.flatMap(id => ledgers[id] ?? []);
+}
+
+export function outgoingEntries(ledgers: Ledgers, change: Change): Entry[] {
+  const outgoing = new Set(outgoingEntryIds(change));
+  return touchedLedgers(ledgers, change).flatMap(({ entries }) =>
+    entries.filter(entry => outgoing.has(entry.id)),
+  );
 }
 
 export function entriesAfter(

@@ -11,13 +11,16 @@ export interface LedgerRow {
 export type Totals = Record<EntryType, number>;
 
 /** A purchase adds to what is owed, and a payment takes from it. */
-const SIGNS: Record<EntryType, 1 | -1> = { purchase: 1, payment: -1 };
-
 export function balanceAfter(
   balanceMinor: number,
   entry: Pick<Entry, 'type' | 'amountMinor'>,
 ): number {
-  return balanceMinor + SIGNS[entry.type] * entry.amountMinor;
+  switch (entry.type) {
+    case 'purchase':
+      return balanceMinor + entry.amountMinor;
+    case 'payment':
+      return balanceMinor - entry.amountMinor;
+  }
 }
 
 export function balanceOf({ vendor, entries }: Ledger): number {
@@ -26,9 +29,9 @@ export function balanceOf({ vendor, entries }: Ledger): number {
 
 export function totalsOf(entries: Entry[]): Totals {
   const totals: Totals = { purchase: 0, payment: 0 };
-  for (const { type, amountMinor } of entries) {
+  entries.forEach(({ type, amountMinor }) => {
     totals[type] += amountMinor;
-  }
+  });
   return totals;
 }
 

@@ -3,7 +3,8 @@ import {
   entriesAfter,
   idsOf,
   NO_CHANGE,
-  outgoingEntryIds,
+  outgoingEntries,
+  touchedLedgers,
   type Change,
 } from './applyChange';
 import { lastDayOf } from './entryOrder';
@@ -142,15 +143,10 @@ export function deletingEntry(
 }
 
 /** Puts back the very records that a change replaced or removed. */
-export function undoing(before: Book, change: Change): Change {
-  const touchedIds = [...idsOf(change.putVendors), ...change.removeVendorIds];
-  const ledgers = touchedIds.flatMap(id => before.ledgers[id] ?? []);
-  const outgoing = new Set(outgoingEntryIds(change));
+export function undoing({ ledgers }: Book, change: Change): Change {
   return {
     ...NO_CHANGE,
-    putVendors: ledgers.map(ledger => ledger.vendor),
-    putEntries: ledgers.flatMap(({ entries }) =>
-      entries.filter(entry => outgoing.has(entry.id)),
-    ),
+    putVendors: touchedLedgers(ledgers, change).map(ledger => ledger.vendor),
+    putEntries: outgoingEntries(ledgers, change),
   };
 }

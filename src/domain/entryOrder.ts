@@ -1,4 +1,4 @@
-import { groupBy } from './lists';
+import { groupBy, joinLists } from './lists';
 import type { Day, Entry } from './records';
 import { compareAsText } from './text';
 
@@ -7,7 +7,10 @@ export type Place = Pick<Entry, 'id' | 'date' | 'createdAt'>;
 
 // An entry moved in from another ledger can share its instant with one here.
 function byOrderEntered(a: Place, b: Place): number {
-  return compareAsText(a.createdAt, b.createdAt) || compareAsText(a.id, b.id);
+  if (a.createdAt < b.createdAt) {
+    return -1;
+  }
+  return a.createdAt > b.createdAt ? 1 : compareAsText(a.id, b.id);
 }
 
 export function comesBefore(a: Place, b: Place): boolean {
@@ -20,14 +23,8 @@ export function comesBefore(a: Place, b: Place): boolean {
  */
 export function oldestFirst(entries: Entry[]): Entry[] {
   const days = groupBy(entries, entry => entry.date);
-  const sorted: Entry[] = [];
-  [...days.keys()].sort().forEach(day => {
-    days
-      .get(day)
-      ?.sort(byOrderEntered)
-      .forEach(entry => sorted.push(entry));
-  });
-  return sorted;
+  days.forEach(sameDay => sameDay.length > 1 && sameDay.sort(byOrderEntered));
+  return joinLists([...days.keys()].sort().map(day => days.get(day) ?? []));
 }
 
 /** The latest of the entries' dates, or null if there are none. */

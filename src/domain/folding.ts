@@ -1,5 +1,5 @@
 import { toLatinDigits } from './digits';
-import { tidy } from './text';
+import { INVISIBLE_MARKS, tidy } from './text';
 
 /** Keyboards differ in which of these they type for one and the same sign. */
 const SAME_SIGNS: Record<string, string> = {
@@ -44,22 +44,25 @@ function folderOf(
     'g',
   );
   const swap = (character: string): string => swapped[character] ?? '';
-  return text => tidy(toLatinDigits(text).toLowerCase().replace(pattern, swap));
+  return text => toLatinDigits(text).toLowerCase().replace(pattern, swap);
 }
 
 const foldKeepingAccents = folderOf(SAME_SIGNS, DECORATIONS);
 const foldDroppingAccents = folderOf(
   WITHOUT_ACCENT,
-  DECORATIONS + ACCENTS + NUKTAS,
+  INVISIBLE_MARKS + DECORATIONS + ACCENTS + NUKTAS,
 );
 
 /** Names that differ only in case, spacing or the form of a letter fold alike. */
 export function foldName(text: string): string {
   // In lower case, Turkish İ would keep its dot as an accent.
-  return foldKeepingAccents(text.normalize('NFKC')).replaceAll('i\u0307', 'i');
+  return tidy(foldKeepingAccents(text.normalize('NFKC'))).replaceAll(
+    'i\u0307',
+    'i',
+  );
 }
 
-/** As `foldName`, and without accents. */
+/** As `foldName`, but without accents and with its spaces left alone. */
 export function foldForSearch(text: string): string {
   return foldDroppingAccents(text.normalize('NFKD'));
 }

@@ -51,6 +51,10 @@ export interface Book {
   ledgers: Ledgers;
 }
 
+export function countEntries(ledgers: Ledger[]): number {
+  return ledgers.reduce((count, { entries }) => count + entries.length, 0);
+}
+
 /** As on a new phone. */
 export function isBlank({ settings, ledgers }: Book): boolean {
   return settings === null && Object.keys(ledgers).length === 0;

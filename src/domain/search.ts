@@ -10,17 +10,33 @@ interface PreparedEntry {
   amount: string;
 }
 
-/** Holds "INV-118" in both its forms, so that "INV118" finds it too. */
+/**
+ * Each text holds "INV-118" in both its forms, so that "INV118" finds it too.
+ * They are folded as one, since outside English each fold is a slow call to the system.
+ */
+export function prepareTexts(texts: string[]): string[] {
+  const all = foldForSearch(
+    texts.map(text => text.replaceAll('\n', ' ')).join('\n'),
+  );
+  const joined = withoutJoiningMarks(all).split('\n');
+  return all
+    .split('\n')
+    .map((text, index) =>
+      text === joined[index] ? text : `${text} ${joined[index]}`,
+    );
+}
+
 export function prepareText(text: string): string {
-  const folded = foldForSearch(text);
-  const joined = withoutJoiningMarks(folded);
-  return joined === folded ? folded : `${folded}\n${joined}`;
+  return prepareTexts([text])[0];
 }
 
 export function prepareEntries(entries: Entry[]): PreparedEntry[] {
-  return entries.map(entry => ({
+  const texts = prepareTexts(
+    entries.map(({ note, reference }) => `${note ?? ''} ${reference ?? ''}`),
+  );
+  return entries.map((entry, index) => ({
     entry,
-    text: prepareText(`${entry.note ?? ''} ${entry.reference ?? ''}`),
+    text: texts[index],
     amount: toDecimalText(entry.amountMinor),
   }));
 }

@@ -1,6 +1,7 @@
 // Direction marks and zero-width spaces come along unseen when text is pasted.
-const INVISIBLE_MARKS =
-  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+export const INVISIBLE_MARKS =
+  '\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF';
+const ANY_INVISIBLE_MARK = new RegExp(`[${INVISIBLE_MARKS}]`, 'g');
 // The listed ones are Korean fillers and the blank of Braille.
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -12,7 +13,7 @@ const FIRST_SIGN =
 
 /** Trims text, and turns each run of spaces and line breaks into one space. */
 export function tidy(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim();
+  return text.replace(ANY_INVISIBLE_MARK, '').replace(/\s+/g, ' ').trim();
 }
 
 export function hasVisibleCharacter(text: string): boolean {
@@ -53,8 +54,8 @@ export function initialsOf(name: string): string {
 
 /** Orders days, timestamps and codes, which sort as plain text. */
 export function compareAsText(a: string, b: string): number {
-  if (a === b) {
-    return 0;
+  if (a < b) {
+    return -1;
   }
-  return a < b ? -1 : 1;
+  return a === b ? 0 : 1;
 }

@@ -1,7 +1,6 @@
 import { balanceOf } from './balances';
 import { dayOf } from './days';
 import { toLatinDigits } from './digits';
-import { lastDayOf } from './entryOrder';
 import type { Day, Ledger, Vendor } from './records';
 import { holdsTerm, prepareText } from './search';
 import { textTermOf, wordsOf } from './searchTerms';
@@ -11,8 +10,6 @@ import { compareAsText } from './text';
 export interface VendorStanding {
   vendor: Vendor;
   balanceMinor: number;
-  /** From the entries themselves, as a stored `lastEntryAt` can be stale. */
-  lastEntryDay: Day | null;
   lastActive: Day;
   preparedName: string;
   phoneDigits: string;
@@ -34,13 +31,11 @@ function onlyDigits(text: string): string {
 }
 
 export function standingOf(ledger: Ledger): VendorStanding {
-  const { vendor, entries } = ledger;
-  const lastEntryDay = lastDayOf(entries);
+  const { vendor } = ledger;
   return {
     vendor,
     balanceMinor: balanceOf(ledger),
-    lastEntryDay,
-    lastActive: lastEntryDay ?? dayOf(new Date(vendor.createdAt)),
+    lastActive: vendor.lastEntryAt ?? dayOf(new Date(vendor.createdAt)),
     preparedName: prepareText(vendor.name),
     phoneDigits: onlyDigits(vendor.phone ?? ''),
   };

@@ -17,7 +17,10 @@ const undoButton = () => screen.queryByRole('button', { name: 'Undo' });
 
 async function openOneDay() {
   const phone = await launchWith(
-    { entries: [aPurchase(100_00), aPayment(30_00), aPurchase(5_00)] },
+    {
+      vendor: aVendor({ lastEntryAt: '2027-01-05' }),
+      entries: [aPurchase(100_00), aPayment(30_00), aPurchase(5_00)],
+    },
     { vendor: aVendor({ id: 'gupta', name: 'Gupta Dairy' }) },
   );
   await tap(/^Metro Supplies,/);

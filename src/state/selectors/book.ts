@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_CURRENCY } from '../../domain/currencies';
 import { createMoneyFormat } from '../../domain/money';
-import type { Ledger, Ledgers } from '../../domain/records';
+import { countEntries, type Ledger, type Ledgers } from '../../domain/records';
 import type { RootState } from '../store';
 
 function selectLocale(state: RootState): string {
@@ -51,8 +51,5 @@ export function selectVendorCount({ book }: RootState): number {
 }
 
 export function selectEntryCount({ book }: RootState): number {
-  return Object.values(book.ledgers).reduce(
-    (count, { entries }) => count + entries.length,
-    0,
-  );
+  return countEntries(Object.values(book.ledgers));
 }

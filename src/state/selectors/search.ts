@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { oldestFirst } from '../../domain/entryOrder';
+import { joinLists } from '../../domain/lists';
 import type { MoneyFormat } from '../../domain/money';
 import type { Entry, Ledger, Ledgers } from '../../domain/records';
 import {
@@ -35,7 +36,7 @@ export function searchBook(
   money: MoneyFormat,
 ): Entry[] {
   const terms = termsOf(query, money);
-  const found = Object.values(ledgers).flatMap(ledger => {
+  const found = Object.values(ledgers).map(ledger => {
     if (terms.length === 0) {
       return ledger.entries;
     }
@@ -45,5 +46,5 @@ export function searchBook(
       terms.filter(term => !holdsTerm(name, term)),
     );
   });
-  return oldestFirst(found).reverse();
+  return oldestFirst(joinLists(found)).reverse();
 }

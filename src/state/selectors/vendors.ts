@@ -9,7 +9,7 @@ import {
 import { selectCollator, selectLedgers } from './book';
 
 // A change replaces only the ledgers that it touches, so only those are added up again.
-const cachedStandingOf = weakMapMemoize(standingOf);
+export const cachedStandingOf = weakMapMemoize(standingOf);
 
 const selectStandings = createSelector([selectLedgers], ledgers =>
   Object.values(ledgers).map(ledger => cachedStandingOf(ledger)),

@@ -1,15 +1,9 @@
 import type { Change } from '../../domain/applyChange';
 import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
-import {
-  countsOf,
-  NO_PAGES,
-  SETTINGS_KEY,
-  settingsToJson,
-  type StoredPages,
-} from './format';
-import { changedPages, pageOf, type Page } from './pages';
-import { entryPagesAfter, vendorPagesAfter } from './placement';
+import { countsOf, NO_PAGES, SETTINGS_KEY, settingsToJson } from './format';
+import { changedPages } from './pages';
+import { pagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
 
 /** Knows which page holds each record. Wait for one call before the next. */
@@ -18,11 +12,6 @@ export interface BookStorage {
   /** Stores a change to `book` as one atomic write of the keys that it touches. */
   write(change: Change, book: Book): Promise<void>;
   clear(): Promise<void>;
-}
-
-/** Both lists are stored from the first write on, so a missing one is damage. */
-function withFirstPage<Item>(pages: Page<Item>[]): Page<Item>[] {
-  return pages.length > 0 ? pages : [pageOf<never>([])];
 }
 
 export function createBookStorage(storage: Storage): BookStorage {
@@ -40,12 +29,7 @@ export function createBookStorage(storage: Storage): BookStorage {
       if (!settings) {
         throw new Error('The book has not been set up');
       }
-      const next: StoredPages = {
-        vendors: withFirstPage(vendorPagesAfter(stored.vendors, change)),
-        entries: withFirstPage(
-          entryPagesAfter(stored.entries, change, book.ledgers),
-        ),
-      };
+      const next = pagesAfter(stored, change, book.ledgers);
       await storage.setMany({
         [SETTINGS_KEY]: settingsToJson(settings, countsOf(next)),
         ...changedPages('vendors', stored.vendors, next.vendors),

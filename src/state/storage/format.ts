@@ -1,5 +1,5 @@
 import type { Entry, Settings, Vendor } from '../../domain/records';
-import { countItems, type Page } from './pages';
+import { countItems, type Pages } from './pages';
 import { hasCounts, isObject, isSettings, type Counts } from './recordGuards';
 
 const SCHEMA_VERSION = 2;
@@ -17,12 +17,20 @@ export class UnreadableBookError extends Error {
   }
 }
 
+/** The indexes of the pages that may hold each vendor's entries. */
+export type PagesByVendor = Map<string, Set<number>>;
+
 export interface StoredPages {
-  vendors: Page<Vendor>[];
-  entries: Page<Entry>[];
+  vendors: Pages<Vendor>;
+  entries: Pages<Entry>;
+  pagesByVendor: PagesByVendor;
 }
 
-export const NO_PAGES: StoredPages = { vendors: [], entries: [] };
+export const NO_PAGES: StoredPages = {
+  vendors: [],
+  entries: [],
+  pagesByVendor: new Map(),
+};
 
 /** What the settings key holds. */
 interface StoredSettings {

@@ -9,9 +9,14 @@ import {
   UnreadableBookError,
   type StoredPages,
 } from './format';
-import { pageKey, pageOf, type ListName, type Page } from './pages';
+import {
+  gather,
+  pagesByVendorOf,
+  startGathering,
+  wholeLedgers,
+} from './gathering';
+import { pageKey, type ListName, type Pages } from './pages';
 import { isEntry, isVendor } from './recordGuards';
-import { wholeLedgers } from './wholeLedgers';
 
 // Well under Android's 999, and few enough that the raw text stays small.
 const KEYS_PER_READ = 25;
@@ -25,12 +30,13 @@ function pageKeysOf(list: ListName, storedKeys: string[]): string[] {
   return expected;
 }
 
-async function readPages<Item extends { id: string }>(
+async function readPages<Item>(
   storage: Storage,
   keys: string[],
   isItem: (value: unknown) => value is Item,
-): Promise<Page<Item>[]> {
-  const pages: Page<Item>[] = [];
+  onPage?: (page: Item[], index: number) => void,
+): Promise<Pages<Item>> {
+  const pages: Pages<Item> = [];
   for (const batch of inBatchesOf(KEYS_PER_READ, keys)) {
     const values = await storage.getMany(batch);
     for (const key of batch) {
@@ -38,7 +44,8 @@ async function readPages<Item extends { id: string }>(
       if (!Array.isArray(page) || !page.every(isItem)) {
         throw new UnreadableBookError('damaged');
       }
-      pages.push(pageOf(page));
+      onPage?.(page, pages.length);
+      pages.push(page);
     }
   }
   return pages;
@@ -55,9 +62,20 @@ export async function readStoredBook(
   const { settings, counts } = keys.includes(SETTINGS_KEY)
     ? settingsFromJson((await storage.getMany([SETTINGS_KEY]))[SETTINGS_KEY])
     : { settings: null, counts: null };
-  const pages = {
-    vendors: await readPages(storage, pageKeysOf('vendors', keys), isVendor),
-    entries: await readPages(storage, pageKeysOf('entries', keys), isEntry),
+  const vendors = await readPages(
+    storage,
+    pageKeysOf('vendors', keys),
+    isVendor,
+  );
+  const gathering = startGathering(vendors.flat());
+  const entries = await readPages(
+    storage,
+    pageKeysOf('entries', keys),
+    isEntry,
+    (page, index) => gather(gathering, page, index),
+  );
+  return {
+    book: { settings, ledgers: wholeLedgers(gathering, counts) },
+    pages: { vendors, entries, pagesByVendor: pagesByVendorOf(gathering) },
   };
-  return { book: { settings, ledgers: wholeLedgers(pages, counts) }, pages };
 }

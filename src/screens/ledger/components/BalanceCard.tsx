@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { BalanceFigure } from '../../../components/ui/BalanceFigure';
 import { Pill } from '../../../components/ui/Pill';
-import { balanceOf } from '../../../domain/balances';
 import type { LedgerListing } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
 import { describeBalance } from '../../../domain/wording';
 import { useIsCramped } from '../../../hooks/textSize';
 import { useMoney } from '../../../state/hooks';
+import { cachedStandingOf } from '../../../state/selectors/vendors';
 import { radius, space } from '../../../theme/sizes';
 import { useAppTheme } from '../../../theme/themes';
 import { ListedTotals } from './ListedTotals';
@@ -27,7 +27,7 @@ export function BalanceCard({
 }: BalanceCardProps): ReactNode {
   const { palette } = useAppTheme();
   const money = useMoney();
-  const balanceMinor = balanceOf(ledger);
+  const { balanceMinor } = cachedStandingOf(ledger);
   // In very large text the totals scroll with the rows, and the menu leads to the statement.
   const isCramped = useIsCramped();
   const isNarrow = useWindowDimensions().width < 360;

@@ -35,11 +35,11 @@ export const VendorCard = memo(function VendorCardBody({
   standing: VendorStanding;
   onChoose: (vendorId: string) => void;
 }): ReactNode {
-  const { vendor, balanceMinor, lastEntryDay } = standing;
+  const { vendor, balanceMinor } = standing;
   const isCramped = useIsCramped();
   const money = useMoney();
   const roomForName = useScaledBasis(96);
-  const lastEntry = lastEntryDay && formatDay(lastEntryDay);
+  const lastEntry = vendor.lastEntryAt && formatDay(vendor.lastEntryAt);
   const spokenActivity = lastEntry
     ? `last entry ${lastEntry}`
     : 'no entries yet';
