@@ -27,6 +27,22 @@ export function oldestFirst(entries: Entry[]): Entry[] {
   return joinLists([...days.keys()].sort().map(day => days.get(day) ?? []));
 }
 
+/** Newest first, as many whole days as it takes to have `count` entries. */
+export function newestOf(entries: Entry[], count: number): Entry[] {
+  const days = groupBy(entries, entry => entry.date);
+  const newestDays: Entry[][] = [];
+  let taken = 0;
+  for (const day of [...days.keys()].sort().reverse()) {
+    if (taken >= count) {
+      break;
+    }
+    const sameDay = days.get(day) ?? [];
+    newestDays.push(sameDay);
+    taken += sameDay.length;
+  }
+  return oldestFirst(joinLists(newestDays)).reverse();
+}
+
 /** The latest of the entries' dates, or null if there are none. */
 export function lastDayOf(entries: Entry[]): Day | null {
   return (

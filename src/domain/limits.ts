@@ -9,3 +9,6 @@ export const MAX_LENGTH = {
 export const MAX_AMOUNT_MINOR = 99_999_999_999;
 
 export const MAX_STATEMENT_ROWS = 5000;
+
+/** A search sorts this many results at first, and more as its list is scrolled. */
+export const FIRST_RESULTS = 500;

@@ -106,3 +106,20 @@ test('a vendor that moves to the top of the list comes into view', async ({
 
   await expect(button(page, /^Vendor 3,/)).toBeInViewport({ ratio: 1 });
 });
+
+test('the oldest of 2,400 search results can be scrolled to', async ({
+  page,
+}) => {
+  const entries = manyPurchases(2400).map((entry, index) => ({
+    ...entry,
+    date: `${2001 + Math.floor(index / 100)}-06-15`,
+  }));
+  await launchWith(page, { entries });
+  await button(page, 'Search entries').click();
+  await button(page, /Item 2400$/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(button(page, /Item 1$/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

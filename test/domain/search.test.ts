@@ -12,7 +12,7 @@ function search(
     { metro: { vendor: aVendor({ name }), entries } },
     query,
     money,
-  ).reverse();
+  );
 }
 
 const findsEntry = (query, fields) =>

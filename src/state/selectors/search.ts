@@ -1,5 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { oldestFirst } from '../../domain/entryOrder';
 import { joinLists } from '../../domain/lists';
 import type { MoneyFormat } from '../../domain/money';
 import type { Entry, Ledger, Ledgers } from '../../domain/records';
@@ -29,7 +28,7 @@ export function searchLedger(
     : null;
 }
 
-/** Every vendor's matching entries, newest first. A word may be in the vendor's name too. */
+/** Every vendor's matching entries, in no order. A word may be in the vendor's name too. */
 export function searchBook(
   ledgers: Ledgers,
   query: string,
@@ -46,5 +45,5 @@ export function searchBook(
       terms.filter(term => !holdsTerm(name, term)),
     );
   });
-  return oldestFirst(joinLists(found)).reverse();
+  return joinLists(found);
 }

@@ -1,9 +1,17 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { BlankList, NothingMatches } from '../../../components/lists/BlankList';
 import { LongList, useBackToTop } from '../../../components/lists/LongList';
 import { AppText } from '../../../components/ui/AppText';
+import { newestOf } from '../../../domain/entryOrder';
+import { FIRST_RESULTS } from '../../../domain/limits';
 import type { Entry } from '../../../domain/records';
 import { countOfEntries } from '../../../domain/wording';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
@@ -32,6 +40,8 @@ export const SearchResults = memo(function SearchResultsBody({
     () => searchBook(ledgers, query, money),
     [ledgers, query, money],
   );
+  const [wanted, setWanted] = useState(FIRST_RESULTS);
+  const listed = useMemo(() => newestOf(found, wanted), [found, wanted]);
   const list = useBackToTop<Entry>(query);
 
   const count = (
@@ -43,7 +53,9 @@ export const SearchResults = memo(function SearchResultsBody({
   return (
     <LongList
       ref={list}
-      data={found}
+      data={listed}
+      onEndReached={() => setWanted(Math.max(wanted, 2 * listed.length))}
+      onEndReachedThreshold={3}
       renderItem={renderEntry}
       ListHeaderComponent={found.length > 0 ? count : null}
       ListEmptyComponent={
