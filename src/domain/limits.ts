@@ -12,3 +12,5 @@ export const MAX_STATEMENT_ROWS = 5000;
 
 /** A search sorts this many results at first, and more as its list is scrolled. */
 export const FIRST_RESULTS = 500;
+
+export const MAX_BACKUP_MEGABYTES = 500;

@@ -27,3 +27,7 @@ export function joinLists<Item>(lists: Item[][]): Item[] {
   const joined: Item[] = [];
   return joined.concat(...lists);
 }
+
+export function sumOf(numbers: number[]): number {
+  return numbers.reduce((sum, number) => sum + number, 0);
+}

@@ -1,9 +1,10 @@
 import { CHROMIUM_PAGE } from '../../src/documents/paper';
+import { createFakeBackupFiles } from './fakeBackupFiles';
 import { createNextCall } from './nextCall';
 
 const RENDERED_PATH = '/tmp/rendered.pdf';
 
-/** A PdfRenderer and a Sharer over one Map from a file's path to its HTML. */
+/** A PdfRenderer, a Sharer and BackupFiles over one Map from a file's path to its text. */
 export function createFakeFiles() {
   const files = new Map();
   const removeEvery = pattern =>
@@ -54,5 +55,10 @@ export function createFakeFiles() {
     },
   };
 
-  return { files, pdfRenderer, sharer };
+  return {
+    files,
+    pdfRenderer,
+    sharer,
+    backupFiles: createFakeBackupFiles(files),
+  };
 }

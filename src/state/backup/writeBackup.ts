@@ -1,0 +1,63 @@
+import { balanceOf } from '../../domain/balances';
+import { inBatchesOf, joinLists, sumOf } from '../../domain/lists';
+import type { Ledgers, Settings } from '../../domain/records';
+import type { BackupFiles } from '../../services/backupFiles';
+import { PAGE_SIZE } from '../storage/pages';
+import { headerLine, pageLine, type BackupPage } from './backupFormat';
+
+/** Is told how much is done, from 0 to 1. It stops the work by throwing. */
+export type OnProgress = (done: number) => void;
+
+export interface Snapshot {
+  madeAt: string;
+  settings: Settings;
+  ledgers: Ledgers;
+}
+
+/** Writes a page at a time, so the file is never in memory and other work runs between. */
+export async function writeBackup(
+  files: BackupFiles,
+  path: string,
+  { madeAt, settings, ledgers }: Snapshot,
+  onProgress: OnProgress,
+): Promise<void> {
+  const all = Object.values(ledgers);
+  const vendors = all.map(ledger => ledger.vendor);
+  // Ledger by ledger, so that a restored vendor's entries lie on few pages.
+  const entries = joinLists(all.map(ledger => ledger.entries));
+  const pages = [
+    ...inBatchesOf(PAGE_SIZE, vendors).map((records): BackupPage => ({
+      list: 'vendors',
+      records,
+    })),
+    ...inBatchesOf(PAGE_SIZE, entries).map((records): BackupPage => ({
+      list: 'entries',
+      records,
+    })),
+  ];
+
+  let bytesWritten = 0;
+  async function append(line: string): Promise<void> {
+    await files.append(path, line);
+    bytesWritten += line.length;
+  }
+
+  await append(
+    headerLine({
+      madeAt,
+      vendorCount: vendors.length,
+      entryCount: entries.length,
+      netMinor: sumOf(all.map(balanceOf)),
+      settings,
+    }),
+  );
+  for (const [index, page] of pages.entries()) {
+    onProgress(index / pages.length);
+    await append(pageLine(page));
+  }
+  // A phone that runs low on space can empty its cache between two appends.
+  if ((await files.sizeOf(path)) !== bytesWritten) {
+    throw new Error('Part of the backup was lost as it was written');
+  }
+  onProgress(1);
+}
