@@ -3,16 +3,19 @@ import { App } from '../src/app/App';
 import type { Services } from '../src/services/services';
 import { createAppStore } from '../src/state/store';
 import { writeSampleBook } from './sampleBook';
+import { createBrowserBackupFiles } from './standIns/browserBackupFiles';
 import { BrowserDayPicker } from './standIns/BrowserDayPicker';
 import { browserPdfRenderer, browserSharer } from './standIns/browserFiles';
 import { createBrowserStorage } from './standIns/browserStorage';
 
 const wantsSample = new URLSearchParams(location.search).has('sample');
+const database = wantsSample ? 'dueleaf-sample' : 'dueleaf';
 
 const services: Services = {
-  storage: createBrowserStorage(wantsSample ? 'dueleaf-sample' : 'dueleaf'),
+  storage: createBrowserStorage(database),
   pdfRenderer: browserPdfRenderer,
   sharer: browserSharer,
+  backupFiles: createBrowserBackupFiles(`${database}-copy`),
   DayPicker: BrowserDayPicker,
   keepOutOfCloudBackups: () => Promise.resolve(),
   locale: new Intl.NumberFormat().resolvedOptions().locale,

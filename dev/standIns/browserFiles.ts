@@ -1,9 +1,24 @@
+import { v4 as uuid } from 'uuid';
 import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import type { PdfRenderer } from '../../src/services/pdfRenderer';
 import type { Sharer } from '../../src/services/sharer';
 
-// A file's "path" here is a blob URL, which lasts until the page is closed.
-const fileNames = new Map<string, string>();
+/** The app's working files by their paths. They last until the page is closed. */
+export const workingFiles = new Map<string, Blob>();
+
+export function addWorkingFile(file: Blob): string {
+  const path = uuid();
+  workingFiles.set(path, file);
+  return path;
+}
+
+export function workingFile(path: string): Blob {
+  const file = workingFiles.get(path);
+  if (!file) {
+    throw new Error(`There is no file at ${path}`);
+  }
+  return file;
+}
 
 export const browserPdfRenderer: PdfRenderer = {
   pageSetup: CHROMIUM_PAGE,
@@ -12,30 +27,33 @@ export const browserPdfRenderer: PdfRenderer = {
     if (!response.ok) {
       throw new Error(await response.text());
     }
-    return URL.createObjectURL(await response.blob());
+    return addWorkingFile(await response.blob());
   },
 };
 
-async function forgetFiles(): Promise<void> {
-  fileNames.forEach((_name, url) => URL.revokeObjectURL(url));
-  fileNames.clear();
+async function download(stagedPath: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(workingFile(stagedPath));
+  link.download = stagedPath.split('/')[1];
+  link.click();
+  URL.revokeObjectURL(link.href);
 }
 
 export const browserSharer: Sharer = {
   publicFolderName: () => null,
-  async stage(url, fileName) {
-    fileNames.set(url, fileName);
-    return url;
+  async stage(path, fileName) {
+    const stagedPath = `${path}/${fileName}`;
+    workingFiles.set(stagedPath, workingFile(path));
+    workingFiles.delete(path);
+    return stagedPath;
   },
   // A page has no documents folder: the download is the only copy.
   keepCopy: () => Promise.resolve(),
-  async openSheet(url) {
-    const link = document.createElement('a');
-    link.href = url;
-    link.download = fileNames.get(url) ?? '';
-    link.click();
+  openSheet: download,
+  openBackupSheet: path => download(path).then(() => true),
+  async remove(path) {
+    workingFiles.delete(path);
   },
-  remove: async url => URL.revokeObjectURL(url),
-  removeWorkingFiles: forgetFiles,
-  removeSavedPdfs: () => Promise.resolve(),
+  removeWorkingFiles: async () => workingFiles.clear(),
+  removeSavedFiles: () => Promise.resolve(),
 };

@@ -75,6 +75,12 @@ export function savingSettings(
   return { ...NO_CHANGE, settings: { ...(settings ?? atSetup), ...draft } };
 }
 
+export function notingBackup({ settings }: Book, lastBackupAt: string): Change {
+  return settings
+    ? { ...NO_CHANGE, settings: { ...settings, lastBackupAt } }
+    : NO_CHANGE;
+}
+
 export function savingVendor(
   book: Book,
   draft: VendorDraft,

@@ -53,3 +53,8 @@ export function formatMonth(day: Day): string {
   const [year, month] = day.split('-');
   return `${MONTHS[Number(month) - 1]} ${year}`;
 }
+
+/** "6 Jan 2027, 8:05 am" */
+export function formatInstant(instant: string): string {
+  return moment(new Date(instant)).format('D MMM YYYY, h:mm a');
+}

@@ -1,10 +1,12 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   DocumentDirectoryPath,
   exists,
   LibraryDirectoryPath,
   mkdir,
   moveFile,
+  read,
   readDir,
   TemporaryDirectoryPath,
   unlink,
@@ -13,7 +15,8 @@ import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
 // Android can share only from the cache.
-const STAGING_FOLDER = `${CachesDirectoryPath}/outgoing`;
+export const STAGING_FOLDER = `${CachesDirectoryPath}/outgoing`;
+export const NOT_IN_ICLOUD = { NSURLIsExcludedFromBackupKey: true };
 
 export async function stage(
   renderedPath: string,
@@ -38,6 +41,25 @@ export async function remove(path: string): Promise<void> {
   }
 }
 
+/** On a full disk, Android would leave half a file. */
+export async function copyWhole(from: string, to: string): Promise<void> {
+  try {
+    await copyFile(from, to);
+  } catch (error) {
+    await remove(to);
+    throw error;
+  }
+}
+
+/** The library converts any other encoding in JavaScript, which is far slower than Hermes's `atob`. */
+export async function readBytes(
+  path: string,
+  position: number,
+  length: number,
+): Promise<string> {
+  return atob(await read(path, length, position, 'base64'));
+}
+
 export function isPdf({ name }: { name: string }): boolean {
   return name.toLowerCase().endsWith('.pdf');
 }
@@ -53,8 +75,7 @@ export async function removeWorkingFiles(): Promise<void> {
 export async function keepOutOfCloudBackups(): Promise<void> {
   // Android's backups are turned off in its manifest.
   if (Platform.OS === 'ios') {
-    const noBackup = { NSURLIsExcludedFromBackupKey: true };
-    await mkdir(`${LibraryDirectoryPath}/Application Support`, noBackup);
-    await mkdir(DocumentDirectoryPath, noBackup);
+    await mkdir(`${LibraryDirectoryPath}/Application Support`, NOT_IN_ICLOUD);
+    await mkdir(DocumentDirectoryPath, NOT_IN_ICLOUD);
   }
 }

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
+import { phoneBackupFiles } from './phoneBackupFiles';
 import { PhoneDayPicker } from './PhoneDayPicker';
 import { keepOutOfCloudBackups } from './phoneFiles';
 import { phoneLocale } from './phoneLocale';
@@ -13,6 +14,7 @@ export function createPhoneServices(): Services {
     storage: createAsyncStorage('dueleaf'),
     pdfRenderer: phonePdfRenderer,
     sharer: phoneSharer,
+    backupFiles: phoneBackupFiles,
     DayPicker: PhoneDayPicker,
     keepOutOfCloudBackups,
     locale: phoneLocale(),

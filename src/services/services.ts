@@ -1,3 +1,4 @@
+import type { BackupFiles } from './backupFiles';
 import type { DayPicker } from './dayPicker';
 import type { PdfRenderer } from './pdfRenderer';
 import type { Sharer } from './sharer';
@@ -8,6 +9,7 @@ export interface Services {
   storage: Storage;
   pdfRenderer: PdfRenderer;
   sharer: Sharer;
+  backupFiles: BackupFiles;
   DayPicker: DayPicker;
   /** Keeps the book and the app's files out of the phone's cloud backups. */
   keepOutOfCloudBackups: () => Promise<void>;

@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
 import { createQueue, type Queue } from './queue';
+import { backup } from './slices/backup';
 import { book } from './slices/book';
 import { customPeriod } from './slices/customPeriod';
 import { undo } from './slices/undo';
@@ -21,7 +22,7 @@ interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
 }
 
 // The locale is set when the store is made, and no action changes it.
-const reducer = combineSlices(book, undo, customPeriod, {
+const reducer = combineSlices(book, backup, undo, customPeriod, {
   locale: (locale: string = 'en') => locale,
 });
 

@@ -42,6 +42,10 @@ export function createFakeFiles() {
       sharer.sheets.push({ path, purpose });
       await sharer.nextSheet.happen();
     },
+    async openBackupSheet(path) {
+      await sharer.openSheet(path, 'backup');
+      return true;
+    },
     async remove(path) {
       files.delete(path);
     },
@@ -49,7 +53,7 @@ export function createFakeFiles() {
       await sharer.nextFileWork.happen();
       removeEvery(/^\/(tmp|cache)\//);
     },
-    async removeSavedPdfs() {
+    async removeSavedFiles() {
       await sharer.nextFileWork.happen();
       removeEvery(/^\/documents\//);
     },

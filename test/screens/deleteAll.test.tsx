@@ -16,14 +16,14 @@ async function confirmWith(word) {
   await fill('Type DELETE to confirm', word);
 }
 
-test('the screen counts what will go, and says what stays', async () => {
+test('the screen counts what will go', async () => {
   await launchWith(springLedger());
 
   await tap('Settings', 'Delete all data');
 
   expect(
     screen.getByText(
-      'Your business details, 1 vendor, 4 entries and the PDFs kept in this app will be removed. Copies you sent or saved elsewhere remain.',
+      'Your business details, 1 vendor, 4 entries and the PDFs and copies kept in this app will be removed.',
     ),
   ).toBeVisible();
 });

@@ -51,13 +51,13 @@ test.each([
   expect(screen.getByText(title)).toBeVisible();
 });
 
-test('an unreadable book is offered for deleting without counts or an export', async () => {
+test('an unreadable book is offered for deleting without counts or a backup', async () => {
   await launch(fakePhone({ ...book, entries: '[{' }));
 
   await tap('Delete all data');
 
   expect(screen.getByText('every vendor, every entry')).toBeVisible();
-  expect(screen.queryByText(/^Export/)).toBeNull();
+  expect(screen.queryByText('Send a backup first')).toBeNull();
 });
 
 test('deleting an unreadable book leads to setup', async () => {

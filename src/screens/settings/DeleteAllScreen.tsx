@@ -7,7 +7,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { ActionButton } from '../../components/ui/ActionButton';
+import { AppText } from '../../components/ui/AppText';
 import { Panel } from '../../components/ui/Panel';
+import { useBackupSheet } from '../../hooks/useBackupSheet';
+import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { showError, showSuccess } from '../../services/toasts';
 import { useStoreDispatch } from '../../state/hooks';
@@ -18,6 +21,8 @@ export function DeleteAllScreen(): ReactNode {
   const dispatch = useStoreDispatch();
   const { control, watch } = useForm({ defaultValues: { word: '' } });
   const task = useTask('Could not delete your data, try again');
+  const sheet = useBackupSheet();
+  const publicFolder = useServices().sharer.publicFolderName();
   const isConfirmed = watch('word').trim() === 'DELETE';
 
   usePreventRemove(task.isBusy, () =>
@@ -37,14 +42,14 @@ export function DeleteAllScreen(): ReactNode {
         <ActionButton
           label="Delete all data"
           accent="red"
-          disabled={!isConfirmed}
+          disabled={!isConfirmed || sheet.percentDone !== null}
           busy={task.isBusy}
           onPress={() => task.run(deleteAll)}
         />
       }
     >
       <ScrollBody>
-        <WhatWillGo />
+        <WhatWillGo sheet={sheet} />
         <Panel>
           <TextField
             control={control}
@@ -55,6 +60,11 @@ export function DeleteAllScreen(): ReactNode {
             returnKeyType="done"
           />
         </Panel>
+        <AppText variant="small" tone="secondText">
+          Copies you sent or saved elsewhere remain.
+          {publicFolder &&
+            ` So do PDFs that an earlier install of Dueleaf left in ${publicFolder}.`}
+        </AppText>
       </ScrollBody>
     </Screen>
   );

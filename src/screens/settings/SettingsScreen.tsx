@@ -6,8 +6,9 @@ import { TitleBar } from '../../components/layout/TitleBar';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { BackupCard } from './components/BackupCard';
 import { BusinessCard } from './components/BusinessCard';
-import { SummaryButton } from './components/SummaryButton';
+import { SummaryCard } from './components/SummaryCard';
 import { TitledCard } from './components/TitledCard';
 
 export function SettingsScreen(): ReactNode {
@@ -16,12 +17,8 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<TitleBar title="Settings" />}>
       <ScrollBody>
         <BusinessCard />
-        <TitledCard
-          title="Your data"
-          message="Your book is kept on this phone alone, with no cloud backup. The export lists every vendor's totals and balance."
-        >
-          <SummaryButton label="Export all data (PDF)" />
-        </TitledCard>
+        <BackupCard />
+        <SummaryCard />
         <TitledCard
           title="Start over"
           tone="red"

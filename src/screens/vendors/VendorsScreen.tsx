@@ -7,6 +7,7 @@ import type { VendorOrder } from '../../domain/vendorList';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { space } from '../../theme/sizes';
 import { ADD_BUTTON_SIZE, AddVendorButton } from './components/AddVendorButton';
+import { BackupReminder } from './components/BackupReminder';
 import { PayablesHeader } from './components/PayablesHeader';
 import { SortToggle } from './components/SortToggle';
 import { VendorList } from './components/VendorList';
@@ -45,6 +46,7 @@ export function VendorsScreen(): ReactNode {
         query={query}
         onQueryChange={setQuery}
         onChoose={openLedger}
+        header={<BackupReminder />}
         withNoVendors={
           <BlankList
             icon="storefront-outline"

@@ -24,7 +24,7 @@ export function deleteAllData(): Thunk {
     dispatch(book.actions.deletingStarted());
     try {
       await fileQueue(sharer.removeWorkingFiles);
-      await fileQueue(sharer.removeSavedPdfs);
+      await fileQueue(sharer.removeSavedFiles);
       await storageQueue(() => dispatch(clearKeys()));
     } catch (error) {
       dispatch(book.actions.deletingFailed());

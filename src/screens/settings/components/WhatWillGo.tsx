@@ -1,47 +1,40 @@
 import type { ReactNode } from 'react';
+import { FieldAlert } from '../../../components/forms/FieldAlert';
 import { AppText } from '../../../components/ui/AppText';
-import { Notice } from '../../../components/ui/Notice';
-import { Panel } from '../../../components/ui/Panel';
 import { countOfEntries, countOfVendors } from '../../../domain/wording';
-import { useServices } from '../../../hooks/useServices';
+import type { BackupSheet } from '../../../hooks/useBackupSheet';
 import { useStoreSelector } from '../../../state/hooks';
 import {
   selectEntryCount,
   selectVendorCount,
 } from '../../../state/selectors/book';
-import { SummaryButton } from './SummaryButton';
+import { BackupButton } from './BackupButton';
+import { TitledCard } from './TitledCard';
 
-export function WhatWillGo(): ReactNode {
-  // A book that cannot be read can be neither counted nor exported.
+export function WhatWillGo({ sheet }: { sheet: BackupSheet }): ReactNode {
+  // A book that cannot be read can be neither counted nor backed up.
   const isReadable = useStoreSelector(state => state.book.status === 'open');
   const vendors = countOfVendors(useStoreSelector(selectVendorCount));
   const entries = countOfEntries(useStoreSelector(selectEntryCount));
-  const publicFolder = useServices().sharer.publicFolderName();
-
-  const message = (
-    <>
-      Your business details,{' '}
-      <AppText variant="emphasis">
-        {isReadable ? `${vendors}, ${entries}` : 'every vendor, every entry'}
-      </AppText>{' '}
-      and the PDFs kept in this app will be removed. Copies you sent or saved
-      elsewhere remain.
-      {publicFolder &&
-        ` So do PDFs that an earlier install of Dueleaf left in ${publicFolder}.`}
-    </>
-  );
 
   return (
-    <Panel>
-      <Notice
-        icon="delete-forever-outline"
-        accent="red"
-        title="This cannot be undone"
-        message={message}
-      />
+    <TitledCard title="This cannot be undone" tone="red">
+      <AppText variant="detail" tone="secondText">
+        Your business details,{' '}
+        <AppText variant="emphasis">
+          {isReadable ? `${vendors}, ${entries}` : 'every vendor, every entry'}
+        </AppText>{' '}
+        and the PDFs and copies kept in this app will be removed.
+      </AppText>
       {isReadable && (
-        <SummaryButton label="Export a summary of balances first" />
+        <BackupButton label="Send a backup first" outlined sheet={sheet} />
       )}
-    </Panel>
+      {sheet.wasOffered && (
+        <FieldAlert
+          kind="caution"
+          message="Check that the file arrived off this phone. A copy in Dueleaf's own folders goes too."
+        />
+      )}
+    </TitledCard>
   );
 }

@@ -22,6 +22,7 @@ interface VendorListProps {
   query: string;
   onQueryChange: (query: string) => void;
   onChoose: (vendorId: string) => void;
+  header?: ReactElement;
   withNoVendors?: ReactElement;
 }
 
@@ -30,6 +31,7 @@ export function VendorList({
   query,
   onQueryChange,
   onChoose,
+  header,
   withNoVendors,
 }: VendorListProps): ReactNode {
   const all = useStoreSelector(
@@ -53,6 +55,7 @@ export function VendorList({
       ref={list}
       data={listed}
       renderItem={renderVendor}
+      ListHeaderComponent={header}
       ListEmptyComponent={all.length > 0 ? nothingMatches : withNoVendors}
       contentContainerStyle={styles.content}
     />

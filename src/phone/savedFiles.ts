@@ -1,5 +1,4 @@
 import {
-  copyFile,
   DocumentDirectoryPath,
   exists,
   ExternalStorageDirectoryPath,
@@ -8,7 +7,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { isPdf, remove } from './phoneFiles';
+import { HEADER_BYTES, problemOfStart } from '../state/backup/backupFormat';
+import { copyWhole, isPdf, readBytes, remove } from './phoneFiles';
 
 /**
  * No other app can open Android's private folder, but from Android 11 an app
@@ -25,16 +25,6 @@ function savingFolder(): string {
   return name
     ? `${ExternalStorageDirectoryPath}/${name}`
     : DocumentDirectoryPath;
-}
-
-/** On a full disk, Android would leave half a file. */
-async function copyWhole(from: string, to: string): Promise<void> {
-  try {
-    await copyFile(from, to);
-  } catch (error) {
-    await remove(to);
-    throw error;
-  }
 }
 
 /** An earlier copy of the same name stays, and the new one gets "(2)". */
@@ -56,22 +46,27 @@ export async function keepCopy(
   }
 }
 
+/** People can save a backup into the app's folder from the share sheet, under any name. */
+async function isBackup(path: string): Promise<boolean> {
+  return problemOfStart(await readBytes(path, 0, HEADER_BYTES)) === null;
+}
+
 /** Looks in subfolders too, since people can make their own. */
-async function removePdfsUnder(folder: string): Promise<void> {
+async function removeOursUnder(folder: string): Promise<void> {
   for (const item of await readDir(folder)) {
     if (item.isDirectory()) {
-      await removePdfsUnder(item.path);
-    } else if (isPdf(item)) {
+      await removeOursUnder(item.path);
+    } else if (isPdf(item) || (await isBackup(item.path))) {
       await remove(item.path);
     }
   }
 }
 
 /** Android lists only the files of this install, so an earlier one's remain. */
-export async function removeSavedPdfs(): Promise<void> {
+export async function removeSavedFiles(): Promise<void> {
   for (const folder of new Set([DocumentDirectoryPath, savingFolder()])) {
     if (await exists(folder)) {
-      await removePdfsUnder(folder);
+      await removeOursUnder(folder);
     }
   }
 }

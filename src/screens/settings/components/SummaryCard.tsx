@@ -12,9 +12,10 @@ import {
   selectCollator,
   selectLedgers,
 } from '../../../state/selectors/book';
+import { TitledCard } from './TitledCard';
 
 /** Exports every vendor's balance as a PDF. */
-export function SummaryButton({ label }: { label: string }): ReactNode {
+export function SummaryCard(): ReactNode {
   const money = useMoney();
   const businessName = useStoreSelector(selectBusinessName);
   const ledgers = useStoreSelector(selectLedgers);
@@ -31,12 +32,17 @@ export function SummaryButton({ label }: { label: string }): ReactNode {
   }
 
   return (
-    <ActionButton
-      label={label}
-      icon="file-export-outline"
-      outlined
-      busy={pdf.busyWith !== null}
-      onPress={() => pdf.open('share', writePdf)}
-    />
+    <TitledCard
+      title="Summary"
+      message="A list of every vendor's totals and balance. It is not a backup: it holds no entries."
+    >
+      <ActionButton
+        label="Export all data (PDF)"
+        icon="file-export-outline"
+        outlined
+        busy={pdf.busyWith !== null}
+        onPress={() => pdf.open('share', writePdf)}
+      />
+    </TitledCard>
   );
 }
