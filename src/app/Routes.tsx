@@ -5,6 +5,7 @@ import type { RouteParams } from '../navigation/routeParams';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { UnreadableBookScreen } from '../screens/launch/UnreadableBookScreen';
 import { LedgerScreen } from '../screens/ledger/LedgerScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { DeleteAllScreen } from '../screens/settings/DeleteAllScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -22,10 +23,11 @@ const Stack = createNativeStackNavigator<RouteParams>();
 export function Routes(): ReactNode {
   const theme = useAppTheme();
   const isOpen = useStoreSelector(state => state.book.status === 'open');
+  const openings = useStoreSelector(state => state.book.openings);
   const isSetUp = useStoreSelector(state => state.book.settings !== null);
 
   return (
-    <NavigationContainer theme={navigationThemeOf(theme)}>
+    <NavigationContainer key={openings} theme={navigationThemeOf(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isOpen && (
           <>
@@ -52,6 +54,7 @@ export function Routes(): ReactNode {
             <Stack.Screen name="DeleteAll" component={DeleteAllScreen} />
           </>
         )}
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -22,6 +22,8 @@ export type RouteParams = {
   Statement: { vendorId: string; period: Period | null };
   Search: undefined;
   Settings: undefined;
+  /** `file` is a picked file's address, or the safety copy's path. */
+  Restore: { file: string; isSafetyCopy: boolean };
   DeleteAll: undefined;
 };
 

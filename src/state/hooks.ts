@@ -1,5 +1,6 @@
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import type { MoneyFormat } from '../domain/money';
+import { createMoneyFormat, type MoneyFormat } from '../domain/money';
 import type { Ledger } from '../domain/records';
 import { selectLedger, selectMoney } from './selectors/book';
 import type { AppDispatch, RootState } from './store';
@@ -9,6 +10,12 @@ export const useStoreSelector = useSelector.withTypes<RootState>();
 
 export function useMoney(): MoneyFormat {
   return useStoreSelector(selectMoney);
+}
+
+/** For amounts that are not the open book's. */
+export function useMoneyIn(currency: string): MoneyFormat {
+  const locale = useStoreSelector(state => state.locale);
+  return useMemo(() => createMoneyFormat(locale, currency), [locale, currency]);
 }
 
 /** Undefined for the moment between deleting a vendor and leaving its screen. */

@@ -18,7 +18,7 @@ export function FaultScreen({
   children,
 }: FaultScreenProps): ReactNode {
   return (
-    <Screen header={<TitleBar title="Dueleaf" left={null} />} footer={children}>
+    <Screen header={<TitleBar title="Dueleaf" left={null} />}>
       <ScrollBody>
         <Panel>
           <Notice
@@ -28,6 +28,7 @@ export function FaultScreen({
             message={message}
           />
         </Panel>
+        {children}
       </ScrollBody>
     </Screen>
   );

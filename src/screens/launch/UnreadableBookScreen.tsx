@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FaultScreen } from '../../components/layout/FaultScreen';
 import { ActionButton } from '../../components/ui/ActionButton';
+import { PickBackupButton } from '../../components/ui/PickBackupButton';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
 import type { BookProblem } from '../../state/storage/format';
@@ -39,6 +40,7 @@ export function UnreadableBookScreen(): ReactNode {
   return (
     <FaultScreen {...EXPLANATIONS[status]}>
       <ActionButton label="Try again" onPress={() => dispatch(openBook())} />
+      {status !== 'newerVersion' && <PickBackupButton />}
       <ActionButton
         label="Delete all data"
         accent="red"

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { Glyph } from '../../components/ui/Glyph';
 import { Panel } from '../../components/ui/Panel';
+import { PickBackupButton } from '../../components/ui/PickBackupButton';
 import { DEFAULT_CURRENCY } from '../../domain/currencies';
 import { checkSettings } from '../../domain/formRules';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -35,6 +36,7 @@ export function SetupScreen(): ReactNode {
         <Panel>
           <BusinessFields control={form.control} />
         </Panel>
+        <PickBackupButton />
         <View style={styles.promise}>
           <Glyph name="cellphone-lock" tone="secondText" size={18} />
           <AppText variant="small" tone="secondText" style={styles.words}>

@@ -13,12 +13,15 @@ interface BookState extends Book {
   /** A write was rejected, so storage may differ from this until it is read again. */
   isInDoubt: boolean;
   isBeingDeleted: boolean;
+  /** Each opening starts the screens afresh. */
+  openings: number;
 }
 
 const initialState: BookState = {
   status: 'unopened',
   isInDoubt: false,
   isBeingDeleted: false,
+  openings: 0,
   settings: null,
   ledgers: {},
 };
@@ -34,7 +37,11 @@ export const book = createSlice({
   name: 'book',
   initialState,
   reducers: {
-    opening: (): BookState => ({ ...initialState, status: 'opening' }),
+    opening: ({ openings }): BookState => ({
+      ...initialState,
+      status: 'opening',
+      openings: openings + 1,
+    }),
     opened(state, { payload }: PayloadAction<Book>) {
       hold(state, payload);
       state.status = 'open';
@@ -55,6 +62,10 @@ export const book = createSlice({
     deletingFailed(state) {
       state.isBeingDeleted = false;
     },
-    deleted: (): BookState => ({ ...initialState, status: 'open' }),
+    deleted: ({ openings }): BookState => ({
+      ...initialState,
+      status: 'open',
+      openings,
+    }),
   },
 });

@@ -1,16 +1,20 @@
 import type { Change } from '../../domain/applyChange';
-import type { Book } from '../../domain/records';
+import type { Book, Settings } from '../../domain/records';
 import type { Storage } from '../../services/storage';
 import { countsOf, NO_PAGES, SETTINGS_KEY, settingsToJson } from './format';
 import { changedPages } from './pages';
 import { pagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
+import type { Counts } from './recordGuards';
+import { startRestoring, type Restoring } from './restoring';
 
 /** Knows which page holds each record. Wait for one call before the next. */
 export interface BookStorage {
   read(): Promise<Book>;
   /** Stores a change to `book` as one atomic write of the keys that it touches. */
   write(change: Change, book: Book): Promise<void>;
+  /** Replaces all that is stored. Read the book again before the next write. */
+  startRestoring(settings: Settings, counts: Counts): Promise<Restoring>;
   clear(): Promise<void>;
 }
 
@@ -37,6 +41,9 @@ export function createBookStorage(storage: Storage): BookStorage {
       });
       stored = next;
     },
+
+    startRestoring: (settings, counts) =>
+      startRestoring(storage, settings, counts),
 
     async clear() {
       await storage.clear();

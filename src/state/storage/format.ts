@@ -17,6 +17,10 @@ export class UnreadableBookError extends Error {
   }
 }
 
+export function bookProblemOf(error: unknown): BookProblem {
+  return error instanceof UnreadableBookError ? error.problem : 'readFailed';
+}
+
 /** The indexes of the pages that may hold each vendor's entries. */
 export type PagesByVendor = Map<string, Set<number>>;
 

@@ -12,6 +12,9 @@ export type ListName = 'vendors' | 'entries';
 
 export const PAGE_SIZE = 250;
 
+// Well under Android's 999 keys, and few enough that their raw text stays small.
+export const PAGES_PER_CALL = 25;
+
 export function pageKey(list: ListName, index: number): string {
   return index === 0 ? list : `${list}.${index}`;
 }

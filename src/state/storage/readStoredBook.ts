@@ -15,11 +15,8 @@ import {
   startGathering,
   wholeLedgers,
 } from './gathering';
-import { pageKey, type ListName, type Pages } from './pages';
+import { pageKey, PAGES_PER_CALL, type ListName, type Pages } from './pages';
 import { isEntry, isVendor } from './recordGuards';
-
-// Well under Android's 999, and few enough that the raw text stays small.
-const KEYS_PER_READ = 25;
 
 function pageKeysOf(list: ListName, storedKeys: string[]): string[] {
   const found = new Set(storedKeys.filter(key => key.split('.')[0] === list));
@@ -37,7 +34,7 @@ async function readPages<Item>(
   onPage?: (page: Item[], index: number) => void,
 ): Promise<Pages<Item>> {
   const pages: Pages<Item> = [];
-  for (const batch of inBatchesOf(KEYS_PER_READ, keys)) {
+  for (const batch of inBatchesOf(PAGES_PER_CALL, keys)) {
     const values = await storage.getMany(batch);
     for (const key of batch) {
       const page = parseValue(values[key]);

@@ -1,5 +1,5 @@
 import { book } from '../slices/book';
-import { UnreadableBookError } from '../storage/format';
+import { bookProblemOf } from '../storage/format';
 import type { Thunk } from '../store';
 
 /** Reads the book. What went wrong, if anything, becomes the book's status. */
@@ -9,9 +9,7 @@ export function openBook(): Thunk {
     try {
       dispatch(book.actions.opened(await storageQueue(bookStorage.read)));
     } catch (error) {
-      const problem =
-        error instanceof UnreadableBookError ? error.problem : 'readFailed';
-      dispatch(book.actions.foundUnreadable(problem));
+      dispatch(book.actions.foundUnreadable(bookProblemOf(error)));
     }
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../../components/ui/AppText';
+import { PickBackupButton } from '../../../components/ui/PickBackupButton';
 import { describeLastBackup } from '../../../domain/backupAge';
 import { useBackupSheet } from '../../../hooks/useBackupSheet';
 import { useStoreSelector } from '../../../state/hooks';
@@ -18,6 +19,7 @@ export function BackupCard(): ReactNode {
     >
       <AppText variant="label">{describeLastBackup(lastBackupAt)}</AppText>
       <BackupButton label="Send a backup" sheet={sheet} />
+      <PickBackupButton />
     </TitledCard>
   );
 }

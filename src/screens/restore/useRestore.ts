@@ -1,0 +1,77 @@
+import { useEffect, useReducer, useState } from 'react';
+import { useTask } from '../../hooks/useTask';
+import type { RouteParams } from '../../navigation/routeParams';
+import { showSuccess } from '../../services/toasts';
+import {
+  BadBackupError,
+  type BackupProblem,
+} from '../../state/backup/backupFormat';
+import type { CheckedBackup } from '../../state/backup/checkBackup';
+import { useStoreDispatch } from '../../state/hooks';
+import {
+  checkPickedFile,
+  findStoredNow,
+  restoreBackup,
+  type StoredNow,
+} from '../../state/thunks/restore';
+
+export type FileProblem = BackupProblem | 'readFailed';
+
+type Finding =
+  { problem: FileProblem } | { backup: CheckedBackup; stored: StoredNow };
+
+interface Restore {
+  /** Null while the file is being checked. */
+  finding: Finding | null;
+  percentDone: number;
+  isRestoring: boolean;
+  restore: (backup: CheckedBackup) => void;
+}
+
+export function useRestore(source: RouteParams['Restore']): Restore {
+  const dispatch = useStoreDispatch();
+  const task = useTask(
+    'Could not restore. Free some space on the phone, and try again',
+  );
+  const [finding, setFinding] = useState<Finding | null>(null);
+  const [percentDone, showProgress] = useReducer(
+    (_percent: number, done: number) => Math.floor(done * 100),
+    0,
+  );
+
+  useEffect(() => {
+    async function examine(): Promise<Finding> {
+      try {
+        const backup = await dispatch(
+          checkPickedFile(source.file, showProgress),
+        );
+        return { backup, stored: await dispatch(findStoredNow()) };
+      } catch (error) {
+        return {
+          problem:
+            error instanceof BadBackupError ? error.problem : 'readFailed',
+        };
+      }
+    }
+    setFinding(null);
+    showProgress(0);
+    examine().then(setFinding);
+  }, [dispatch, source]);
+
+  async function restore(backup: CheckedBackup): Promise<void> {
+    showProgress(0);
+    const outcome = await dispatch(restoreBackup(backup, showProgress));
+    if (outcome === 'restored') {
+      showSuccess('Your book is restored');
+    } else {
+      setFinding({ backup, stored: outcome });
+    }
+  }
+
+  return {
+    finding,
+    percentDone,
+    isRestoring: task.isBusy,
+    restore: backup => task.run(() => restore(backup)),
+  };
+}

@@ -1,0 +1,111 @@
+import { checkBackup, type CheckedBackup } from '../backup/checkBackup';
+import { checkStart, openBackup } from '../backup/readBackup';
+import type { OnProgress } from '../backup/writeBackup';
+import { selectVendorCount } from '../selectors/book';
+import { book } from '../slices/book';
+import { changeAsked } from '../slices/undo';
+import { bookProblemOf } from '../storage/format';
+import type { RootState, Thunk } from '../store';
+import { openBook } from './launch';
+
+/** What a restore would replace. */
+export type StoredNow =
+  'noVendors' | 'unreadableBook' | 'healthyBook' | 'newerBook';
+
+export function mayReplace(stored: StoredNow): boolean {
+  return stored === 'noVendors' || stored === 'unreadableBook';
+}
+
+/** Asks storage itself, since a book that failed to open may be readable by now. */
+function readStoredNow(): Thunk<StoredNow> {
+  return async (_dispatch, _getState, { bookStorage }) => {
+    try {
+      const { ledgers } = await bookStorage.read();
+      return Object.keys(ledgers).length > 0 ? 'healthyBook' : 'noVendors';
+    } catch (error) {
+      return bookProblemOf(error) === 'newerVersion'
+        ? 'newerBook'
+        : 'unreadableBook';
+    }
+  };
+}
+
+export function findStoredNow(): Thunk<StoredNow> {
+  return (dispatch, _getState, { storageQueue }) =>
+    storageQueue(() => dispatch(readStoredNow()));
+}
+
+/** Works on a copy, since Android gives neither the size nor the pieces of a picked file reliably. */
+export function checkPickedFile(
+  address: string,
+  onProgress: OnProgress,
+): Thunk<CheckedBackup> {
+  return (_dispatch, _getState, { backupFiles, sharer, fileQueue }) =>
+    fileQueue(async () => {
+      await checkStart(backupFiles, address);
+      const path = await backupFiles.copyIn(address);
+      try {
+        return await checkBackup(backupFiles, path, onProgress);
+      } catch (error) {
+        await sharer.remove(path);
+        throw error;
+      }
+    });
+}
+
+function copyIntoStorage(path: string, onProgress: OnProgress): Thunk {
+  return async (_dispatch, _getState, { backupFiles, bookStorage }) => {
+    const { header, nextPage } = await openBackup(
+      backupFiles,
+      path,
+      onProgress,
+    );
+    const restoring = await bookStorage.startRestoring(header.settings, header);
+    for (let page = await nextPage(); page; page = await nextPage()) {
+      await restoring.addPage(page.list, page.records);
+    }
+    await restoring.flush();
+  };
+}
+
+function isRestored(
+  state: RootState,
+  { settings, vendorCount }: CheckedBackup,
+): boolean {
+  return (
+    state.book.settings?.createdAt === settings.createdAt &&
+    selectVendorCount(state) === vendorCount
+  );
+}
+
+/**
+ * Gives 'restored', or the stored book that is in the way. Once it has written
+ * anything it opens the book anew, and rejects unless that is the backup's.
+ */
+export function restoreBackup(
+  backup: CheckedBackup,
+  onProgress: OnProgress,
+): Thunk<'restored' | StoredNow> {
+  return async (dispatch, getState, { storageQueue }) => {
+    dispatch(changeAsked());
+    const stored = await storageQueue(async () => {
+      const found = await dispatch(readStoredNow());
+      if (mayReplace(found)) {
+        dispatch(book.actions.doubted());
+        await Promise.allSettled([
+          dispatch(copyIntoStorage(backup.path, onProgress)),
+        ]);
+      }
+      return found;
+    });
+    if (!mayReplace(stored)) {
+      return stored;
+    }
+
+    await dispatch(openBook());
+    if (!isRestored(getState(), backup)) {
+      throw new Error('The backup was not stored whole');
+    }
+    return 'restored';
+  };
+}
