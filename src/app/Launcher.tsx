@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { showError } from '../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../state/hooks';
 import { openBook, tidyFiles } from '../state/thunks/launch';
+import { keepSafetyCopy } from '../state/thunks/safetyCopy';
 
 /** Does the work of a launch, and shows the app's mark until the book is read. */
 export function Launcher({ children }: { children: ReactNode }): ReactNode {
@@ -16,6 +18,19 @@ export function Launcher({ children }: { children: ReactNode }): ReactNode {
         showError("Could not tidy the app's files. Is the phone full?"),
       );
     }
+  }, [dispatch, status]);
+
+  useEffect(() => {
+    if (status !== 'open') {
+      return;
+    }
+    dispatch(keepSafetyCopy('daily'));
+    const listener = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(keepSafetyCopy('daily'));
+      }
+    });
+    return () => listener.remove();
   }, [dispatch, status]);
 
   return status === 'unopened' || status === 'opening' ? (

@@ -16,9 +16,10 @@ import { createBookStorage, type BookStorage } from './storage/bookStorage';
 
 interface ThunkTools extends Omit<Services, 'storage' | 'locale'> {
   bookStorage: BookStorage;
-  // Two queues, so that a slow PDF never holds up a save.
+  // Apart, so that a slow PDF never holds up a save, nor the safety copy either.
   storageQueue: Queue;
   fileQueue: Queue;
+  copyQueue: Queue;
 }
 
 // The locale is set when the store is made, and no action changes it.
@@ -46,6 +47,7 @@ export function createAppStore({
     bookStorage: createBookStorage(storage),
     storageQueue: createQueue(),
     fileQueue: createQueue(),
+    copyQueue: createQueue(),
   };
   return configureStore({
     reducer,

@@ -26,9 +26,11 @@ export function resetDevice(storedValues = {}) {
     outOfBackup: [],
     sheets: [],
     isFull: false,
-    /** How the next share sheet ends: 'pick', 'cancel' or 'fail'. */
+    /** How the next share sheet ends: 'pick', 'cancel', 'fail' or 'never'. */
     sheetOutcome: 'pick',
-    renderMs: 0,
+    /** The text of the file that the user picks, or null for a cancel. */
+    picked: null,
+    isPickedFileDownloaded: true,
   });
 }
 
@@ -39,6 +41,14 @@ function mustExist(path) {
   if (!device.disk.has(path)) {
     throw new Error(`ENOENT: ${path}`);
   }
+}
+
+function contentAt(path) {
+  if (path.includes('://') && device.isPickedFileDownloaded) {
+    return device.picked;
+  }
+  mustExist(path);
+  return device.disk.get(path);
 }
 
 export const fileLibrary = {
@@ -57,12 +67,12 @@ export const fileLibrary = {
     for (let folder = path; folder.length > 1; folder = posix.dirname(folder)) {
       device.disk.set(folder, FOLDER);
     }
-    if (options.NSURLIsExcludedFromBackupKey) {
+    if (isIos() && options.NSURLIsExcludedFromBackupKey) {
       device.outOfBackup.push(path);
     }
   },
   async copyFile(from, to) {
-    mustExist(from);
+    const content = contentAt(from);
     mustExist(posix.dirname(to));
     if (device.isFull && !isIos()) {
       device.disk.set(to, '');
@@ -75,11 +85,40 @@ export const fileLibrary = {
     ) {
       throw new Error(`Cannot write ${to}`);
     }
-    device.disk.set(to, device.disk.get(from));
+    device.disk.set(to, content);
   },
   async moveFile(from, to) {
     await fileLibrary.copyFile(from, to);
     device.disk.delete(from);
+  },
+  async appendFile(path, text, encoding = 'utf8') {
+    mustExist(posix.dirname(path));
+    const before = device.disk.get(path) ?? '';
+    const bytes = Buffer.from(text, encoding).toString('latin1');
+    device.disk.set(
+      path,
+      before + (device.isFull ? bytes.slice(0, 20) : bytes),
+    );
+    if (device.isFull) {
+      throw new Error('ENOSPC');
+    }
+  },
+  async read(path, length, position, encoding = 'utf8') {
+    // Android gives what one read of its stream does, which can be less.
+    const end = position + (isIos() ? length : Math.min(length, 100));
+    return Buffer.from(contentAt(path).slice(position, end), 'latin1').toString(
+      encoding,
+    );
+  },
+  async stat(path) {
+    if (path.startsWith('content://')) {
+      throw new Error(`ENOENT: ${path}`);
+    }
+    return { size: contentAt(path).length };
+  },
+  async pickFile() {
+    const address = isIos() ? 'bookmark://Ym9vaw==' : 'content://documents/7';
+    return device.picked === null ? [] : [address];
   },
   async unlink(target) {
     mustExist(target);
@@ -109,9 +148,6 @@ export const fileLibrary = {
 
 export const pdfLibrary = {
   generatePDF: jest.fn(async ({ html, fileName }) => {
-    if (device.renderMs > 0) {
-      await new Promise(resolve => setTimeout(resolve, device.renderMs));
-    }
     if (device.isFull && !isIos()) {
       throw new Error('PDF_WRITE_FAILED');
     }
@@ -143,6 +179,9 @@ async function open({ url, failOnCancel = true, ...options }) {
     content: device.disk.get(path),
   });
 
+  if (device.sheetOutcome === 'never') {
+    return new Promise(() => {});
+  }
   const isCancelled = device.sheetOutcome === 'cancel';
   if (isCancelled && isIos() && options.saveToFiles) {
     throw Object.assign(new Error('CANCELLED'), { code: 'CANCELLED' });

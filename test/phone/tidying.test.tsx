@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { device, fileLibrary, pdfLibrary } from '../fakes/nativeLibraries';
+import { BACKUP_V1 } from '../support/backups';
 import { deleteAllData, tap } from '../support/user';
 import { startApp, startWith } from './startApp';
 
@@ -19,13 +20,18 @@ test('a launch clears shared PDFs and leftovers, and keeps the saved one', async
   expect(device.files(/\.pdf$/)).toEqual([expect.stringMatching(/documents/i)]);
 });
 
-test('a launch keeps the book and saved PDFs out of iCloud, where there is one', async () => {
+test('a launch keeps the book, saved PDFs and the safety copy out of iCloud, where there is one', async () => {
   await startWith();
 
   expect(device.outOfBackup).toEqual(
-    { android: [], ios: ['/library/Application Support', '/documents'] }[
-      Platform.OS
-    ],
+    {
+      android: [],
+      ios: [
+        '/library/Application Support',
+        '/documents',
+        '/library/Application Support/safety-copy',
+      ],
+    }[Platform.OS],
   );
 });
 
@@ -34,6 +40,25 @@ describe('"Delete all data"', () => {
     await leavePdfsEverywhere();
     await fileLibrary.mkdir('/documents/.Trash');
     device.disk.set('/documents/.Trash/Old.PDF', 'February');
+
+    await deleteAllData();
+
+    expect(device.files()).toEqual([]);
+  });
+
+  test("removes a backup that was saved into the app's folder under another name", async () => {
+    await startWith();
+    device.disk.set('/documents/My shop.txt', BACKUP_V1);
+
+    await deleteAllData();
+
+    expect(device.files()).toEqual([]);
+  });
+
+  test('removes a backup that was sent, and a file that was picked', async () => {
+    await startWith({});
+    device.picked = BACKUP_V1;
+    await tap('Settings', 'Send a backup', 'Restore a backup', 'Back', 'Back');
 
     await deleteAllData();
 

@@ -6,6 +6,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { App } from '../../src/app/App';
 import { createAppStore } from '../../src/state/store';
 import { fakePhone } from '../fakes/fakePhone';
@@ -24,6 +25,12 @@ export async function launch(phone = fakePhone()) {
 export async function restart(phone) {
   screen.unmount();
   await launch(phone);
+}
+
+export async function returnToApp() {
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  onChange('active');
+  await wait();
 }
 
 export function launchWith(...ledgers) {

@@ -6,6 +6,7 @@ import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { useStoreDispatch, useStoreSelector } from '../../state/hooks';
 import type { BookProblem } from '../../state/storage/format';
 import { openBook } from '../../state/thunks/launch';
+import { RestoreCopyButton } from './components/RestoreCopyButton';
 
 const EXPLANATIONS: Record<BookProblem, { title: string; message: string }> = {
   readFailed: {
@@ -22,6 +23,11 @@ const EXPLANATIONS: Record<BookProblem, { title: string; message: string }> = {
     title: 'Part of your book is missing',
     message:
       'Dueleaf cannot find all of it, so the totals could be wrong. The rest has been left just as it is.',
+  },
+  lost: {
+    title: 'Your book is missing',
+    message:
+      "The phone's storage no longer holds it. Restore it from Dueleaf's own copy, or from a backup.",
   },
   newerVersion: {
     title: 'Update Dueleaf to open your book',
@@ -40,7 +46,12 @@ export function UnreadableBookScreen(): ReactNode {
   return (
     <FaultScreen {...EXPLANATIONS[status]}>
       <ActionButton label="Try again" onPress={() => dispatch(openBook())} />
-      {status !== 'newerVersion' && <PickBackupButton />}
+      {status !== 'newerVersion' && (
+        <>
+          <RestoreCopyButton />
+          <PickBackupButton />
+        </>
+      )}
       <ActionButton
         label="Delete all data"
         accent="red"

@@ -44,7 +44,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactNode {
     );
   }
   return screenOf(
-    <WhatItHolds {...finding} />,
+    <WhatItHolds {...finding} isSafetyCopy={route.params.isSafetyCopy} />,
     mayReplace(finding.stored) && (
       <>
         {isRestoring && (

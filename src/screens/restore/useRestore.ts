@@ -14,6 +14,7 @@ import {
   restoreBackup,
   type StoredNow,
 } from '../../state/thunks/restore';
+import { checkSafetyCopy } from '../../state/thunks/safetyCopy';
 
 export type FileProblem = BackupProblem | 'readFailed';
 
@@ -40,11 +41,10 @@ export function useRestore(source: RouteParams['Restore']): Restore {
   );
 
   useEffect(() => {
+    const check = source.isSafetyCopy ? checkSafetyCopy : checkPickedFile;
     async function examine(): Promise<Finding> {
       try {
-        const backup = await dispatch(
-          checkPickedFile(source.file, showProgress),
-        );
+        const backup = await dispatch(check(source.file, showProgress));
         return { backup, stored: await dispatch(findStoredNow()) };
       } catch (error) {
         return {

@@ -6,7 +6,7 @@ const SCHEMA_VERSION = 2;
 export const SETTINGS_KEY = 'settings';
 
 export type BookProblem =
-  'readFailed' | 'damaged' | 'incomplete' | 'newerVersion';
+  'readFailed' | 'damaged' | 'incomplete' | 'lost' | 'newerVersion';
 
 export class UnreadableBookError extends Error {
   problem: BookProblem;

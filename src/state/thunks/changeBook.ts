@@ -5,12 +5,13 @@ import { selectIsBookUsable } from '../selectors/book';
 import { book } from '../slices/book';
 import { changeAsked, undo } from '../slices/undo';
 import type { Thunk } from '../store';
+import { readBook } from './launch';
 
 /** A write can be stored and still reject, so after one, storage has the last word. */
 export function readAgain(): Thunk<Book> {
-  return async (dispatch, _getState, { bookStorage }) => {
+  return async dispatch => {
     dispatch(book.actions.doubted());
-    const stored = await bookStorage.read();
+    const stored = await dispatch(readBook());
     dispatch(book.actions.opened(stored));
     return stored;
   };

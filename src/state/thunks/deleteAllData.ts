@@ -20,11 +20,16 @@ function clearKeys(): Thunk {
  * at once, so a failure leaves the whole book and never looks like success.
  */
 export function deleteAllData(): Thunk {
-  return async (dispatch, _getState, { sharer, storageQueue, fileQueue }) => {
+  return async (
+    dispatch,
+    _getState,
+    { backupFiles, sharer, storageQueue, fileQueue, copyQueue },
+  ) => {
     dispatch(book.actions.deletingStarted());
     try {
       await fileQueue(sharer.removeWorkingFiles);
       await fileQueue(sharer.removeSavedFiles);
+      await copyQueue(backupFiles.removeSafetyCopy);
       await storageQueue(() => dispatch(clearKeys()));
     } catch (error) {
       dispatch(book.actions.deletingFailed());

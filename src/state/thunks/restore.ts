@@ -1,12 +1,13 @@
 import { checkBackup, type CheckedBackup } from '../backup/checkBackup';
 import { checkStart, openBackup } from '../backup/readBackup';
 import type { OnProgress } from '../backup/writeBackup';
-import { selectVendorCount } from '../selectors/book';
+import { selectEntryCount, selectVendorCount } from '../selectors/book';
 import { book } from '../slices/book';
 import { changeAsked } from '../slices/undo';
 import { bookProblemOf } from '../storage/format';
 import type { RootState, Thunk } from '../store';
 import { openBook } from './launch';
+import { keepSafetyCopy } from './safetyCopy';
 
 /** What a restore would replace. */
 export type StoredNow =
@@ -70,11 +71,12 @@ function copyIntoStorage(path: string, onProgress: OnProgress): Thunk {
 
 function isRestored(
   state: RootState,
-  { settings, vendorCount }: CheckedBackup,
+  { settings, vendorCount, entryCount }: CheckedBackup,
 ): boolean {
   return (
     state.book.settings?.createdAt === settings.createdAt &&
-    selectVendorCount(state) === vendorCount
+    selectVendorCount(state) === vendorCount &&
+    selectEntryCount(state) === entryCount
   );
 }
 
@@ -106,6 +108,7 @@ export function restoreBackup(
     if (!isRestored(getState(), backup)) {
       throw new Error('The backup was not stored whole');
     }
+    dispatch(keepSafetyCopy('now'));
     return 'restored';
   };
 }

@@ -13,7 +13,17 @@ import { mayReplace, type StoredNow } from '../../../state/thunks/restore';
 interface WhatItHoldsProps {
   backup: CheckedBackup;
   stored: StoredNow;
+  isSafetyCopy: boolean;
 }
+
+const BACKUP_WORDS = {
+  name: 'Backup',
+  caution: 'A backup holds nothing that was recorded later.',
+};
+const COPY_WORDS = {
+  name: 'Copy',
+  caution: 'Whatever was added, changed or deleted since this copy is undone.',
+};
 
 const WARNINGS: Record<StoredNow, string | null> = {
   noVendors: null,
@@ -26,24 +36,26 @@ const WARNINGS: Record<StoredNow, string | null> = {
 };
 
 /** What could stop someone comes first, where a small screen shows it too. */
-export function WhatItHolds({ backup, stored }: WhatItHoldsProps): ReactNode {
+export function WhatItHolds({
+  backup,
+  stored,
+  isSafetyCopy,
+}: WhatItHoldsProps): ReactNode {
   const { settings, madeAt, vendorCount, entryCount, lastEntryDay } = backup;
   const money = useMoneyIn(settings.currency);
+  const words = isSafetyCopy ? COPY_WORDS : BACKUP_WORDS;
   const warning = WARNINGS[stored];
   return (
     <>
       {warning && <FieldAlert kind="error" message={warning} />}
       {mayReplace(stored) && (
-        <FieldAlert
-          kind="caution"
-          message="A backup holds nothing that was recorded later."
-        />
+        <FieldAlert kind="caution" message={words.caution} />
       )}
       <Panel>
         <Notice
           icon="backup-restore"
           title={settings.businessName}
-          message={`Backup made on ${formatInstant(madeAt)}`}
+          message={`${words.name} made on ${formatInstant(madeAt)}`}
         />
         <Divider bold />
         <FigureLine
