@@ -1,5 +1,5 @@
 import { aVendor, manyPurchases } from '../support/builders';
-import { button, expect, field, openLedger, test } from './user';
+import { button, expect, field, launchWith, openLedger, test } from './user';
 
 const bottomOf = async element => {
   const { y, height } = await element.boundingBox();
@@ -54,6 +54,17 @@ for (const [width, height, rows] of [
 
       await page.getByText('You owe ₹1,00,001.50').waitFor();
       expect(await field(page, 'Note').boundingBox()).toEqual(before);
+    });
+
+    test('the DELETE field is in view', async ({ page }) => {
+      await launchWith(page, { entries: manyPurchases(2000) });
+      await button(page, 'Settings').click();
+
+      await button(page, 'Delete all data').click();
+
+      await expect(field(page, 'Type DELETE to confirm')).toBeInViewport({
+        ratio: 1,
+      });
     });
 
     test("the entry form's two buttons are equally wide", async ({ page }) => {

@@ -86,3 +86,28 @@ test("the focused field and Save stay in view when a keyboard's height is taken 
   await expect(field(page, 'Reference number')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
 });
+
+test('a downloaded backup is restored after all data is deleted', async ({
+  page,
+}) => {
+  await page.goto('/?sample');
+  await button(page, 'Settings').click();
+  await button(page, 'Delete all data').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Send a backup first').click(),
+  ]);
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await button(page, 'Delete all data').click();
+
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Restore a backup').click(),
+  ]);
+  await chooser.setFiles(await download.path());
+  await button(page, 'Restore').click();
+
+  await expect(
+    button(page, /^Metro Supplies, You owe ₹18,450.50/),
+  ).toBeVisible();
+});
