@@ -47,7 +47,7 @@ test('a backup is plain ASCII, whatever its scripts', async () => {
   const text = await write(manyPurchases(1, { note: 'é चावल 🌾\u2028' }));
 
   expect(text).toContain(
-    '"note":"\\u00e9 \\u091a\\u093e\\u0935\\u0932 \\ud83c\\udf3e\\u2028"',
+    '"note":"\\u00E9 \\u091A\\u093E\\u0935\\u0932 \\uD83C\\uDF3E\\u2028"',
   );
 });
 

@@ -48,11 +48,9 @@ export type BackupPage =
   | { list: 'vendors'; records: Vendor[] }
   | { list: 'entries'; records: Entry[] };
 
+/** `escape` writes "%u091A" or "%E9", which are JSON's escapes in another spelling. */
 function escaped(word: string): string {
-  return word
-    .split('')
-    .map(unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`)
-    .join('');
+  return escape(word).replaceAll('%u', '\\u').replaceAll('%', '\\u00');
 }
 
 /** In ASCII, since the file library converts any other text very slowly. */
