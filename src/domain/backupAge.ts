@@ -17,6 +17,6 @@ export function isBackupDue(
 
 export function describeLastBackup(lastBackupAt: string | null): string {
   return lastBackupAt
-    ? `Last backup made on ${formatInstant(lastBackupAt)}`
+    ? `Last made on ${formatInstant(lastBackupAt)}`
     : 'No backup made yet';
 }

@@ -53,9 +53,7 @@ test.each([
   async (sheetOutcome, counts) => {
     await sendBackup({ sheetOutcome });
 
-    expect(screen.queryByText(/^Last backup made/) !== null).toBe(
-      counts[Platform.OS],
-    );
+    expect(screen.queryByText(/^Last made/) !== null).toBe(counts[Platform.OS]);
   },
 );
 

@@ -36,9 +36,7 @@ describe('"Send a backup"', () => {
     await restart(phone);
     await tap('Settings');
 
-    expect(
-      screen.getByText('Last backup made on 7 Jan 2027, 10:00 am'),
-    ).toBeVisible();
+    expect(screen.getByText('Last made on 7 Jan 2027, 10:00 am')).toBeVisible();
   });
 
   test('shows its progress', async () => {

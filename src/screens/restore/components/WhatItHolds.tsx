@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import { FieldAlert } from '../../../components/forms/FieldAlert';
+import { AppText } from '../../../components/ui/AppText';
 import { FigureLine } from '../../../components/ui/FigureLine';
 import { Notice } from '../../../components/ui/Notice';
 import { Panel } from '../../../components/ui/Panel';
@@ -55,7 +56,11 @@ export function WhatItHolds({
         <Notice
           icon="backup-restore"
           title={settings.businessName}
-          message={`${words.name} made on ${formatInstant(madeAt)}`}
+          message={
+            <AppText variant="detail" tone="secondText">
+              {words.name} made on {formatInstant(madeAt)}
+            </AppText>
+          }
         />
         <Divider bold />
         <FigureLine
