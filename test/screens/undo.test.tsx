@@ -98,6 +98,14 @@ describe('the offer', () => {
     expect(undoButton() !== null).toBe(stands);
   });
 
+  test('does not give up a touch that moves a little', async () => {
+    await openOneDay();
+
+    await deletePayment();
+
+    expect(undoButton().props.onResponderTerminationRequest()).toBe(false);
+  });
+
   test('stands when a search hides the edited entry', async () => {
     await openOneDay();
     await fill('Search this ledger', '30');

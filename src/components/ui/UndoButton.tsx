@@ -24,6 +24,8 @@ export function UndoButton(): ReactNode {
       <TouchableRipple
         role="button"
         aria-label="Undo"
+        // The toast library would take over a touch that moves even slightly.
+        cancelable={false}
         onPress={() => task.run(undo)}
         style={styles.button}
       >
