@@ -147,6 +147,10 @@ module.exports = {
           },
         ],
         'react-native/no-color-literals': 'error',
+        'react-native/no-raw-text': [
+          'error',
+          { skip: ['AppText', 'AmountText'] },
+        ],
         // Paper takes icons as functions, which it calls and never mounts.
         'react/no-unstable-nested-components': [
           'error',

@@ -10,7 +10,8 @@ export function useScaledBasis(width: number): ViewStyle {
   const { fontScale } = useWindowDimensions();
   return {
     flexGrow: 1,
-    flexShrink: 1,
+    // With flexShrink, Yoga would ignore the basis of a row's only growing item.
+    maxWidth: '100%',
     flexBasis: width * Math.min(fontScale, MAX_TEXT_SCALE),
   };
 }

@@ -59,3 +59,14 @@ test("the ledger's totals still show", async () => {
 
   expect(ledgerTotals()).toEqual(['Purchases ₹5.00', 'Payments ₹0.00']);
 });
+
+test("the ledger's balance may shrink beside its shortcut", async () => {
+  setScreen({ fontScale: 1.3 });
+
+  await openLedger({ vendor: aVendor({ openingBalanceMinor: 12_50_000_00 }) });
+
+  expect(within(balance()).getByText('₹12,50,000.00')).toHaveProp(
+    'adjustsFontSizeToFit',
+    true,
+  );
+});

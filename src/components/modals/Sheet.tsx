@@ -20,6 +20,7 @@ export function Sheet({
     <Overlay kind="sheet" onDismiss={onDismiss} buttons={buttons}>
       <AppText
         ref={takeSpokenFocus}
+        accessible
         role="heading"
         variant="title"
         numberOfLines={2}

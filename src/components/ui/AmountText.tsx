@@ -6,6 +6,8 @@ import { AppText, type AppTextProps } from './AppText';
 
 interface AmountTextProps extends AppTextProps {
   variant: SizedVariant;
+  /** The width of whatever always shares its line. */
+  besideWidth?: number;
   children: string;
 }
 
@@ -13,11 +15,14 @@ interface AmountTextProps extends AppTextProps {
  * An amount is never cut off or broken: with too little room, it shrinks. Only
  * one that may not fit is allowed to, as Android shrinks it even when it fits.
  */
-export function AmountText(props: AmountTextProps): ReactNode {
+export function AmountText({
+  besideWidth = 0,
+  ...props
+}: AmountTextProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const mayNotFit =
     widthOfFigure(props.children, props.variant, fontScale) >
-    roomInsideCard(width);
+    roomInsideCard(width) - besideWidth;
   return (
     <AppText numberOfLines={1} adjustsFontSizeToFit={mayNotFit} {...props} />
   );

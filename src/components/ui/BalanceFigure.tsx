@@ -9,12 +9,14 @@ import { AppText } from './AppText';
 interface BalanceFigureProps {
   balanceMinor: number;
   variant: SizedVariant;
+  besideWidth: number;
 }
 
 /** "You owe" and the amount as two texts, for the parent to lay out, or "Settled" alone. */
 export function BalanceFigure({
   balanceMinor,
   variant,
+  besideWidth,
 }: BalanceFigureProps): ReactNode {
   const money = useMoney();
   const tone = balanceTone(balanceMinor);
@@ -25,7 +27,7 @@ export function BalanceFigure({
         {balanceLabel(balanceMinor)}
       </AppText>
       {!isSettled && (
-        <AmountText variant={variant} tone={tone}>
+        <AmountText besideWidth={besideWidth} variant={variant} tone={tone}>
           {` ${money.withSymbol(balanceMinor)}`}
         </AmountText>
       )}

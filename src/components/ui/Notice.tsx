@@ -28,7 +28,13 @@ export function Notice({
       <View style={[styles.disc, { backgroundColor: palette[TINTS[accent]] }]}>
         <Glyph name={icon} tone={accent} size={36} />
       </View>
-      <AppText ref={titleRef} role="heading" variant="title" centered>
+      <AppText
+        ref={titleRef}
+        accessible
+        role="heading"
+        variant="title"
+        centered
+      >
         {title}
       </AppText>
       {message !== undefined && (

@@ -18,7 +18,7 @@ export function WorkUnderWay({
       <AppText variant="small" tone="secondText">
         {label}: {percentDone}%
       </AppText>
-      <View>
+      <View aria-hidden>
         <ProgressBar animatedValue={percentDone / 100} />
       </View>
     </View>

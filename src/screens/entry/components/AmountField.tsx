@@ -69,12 +69,12 @@ export function AmountField({ form }: { form: EntryForm }): ReactNode {
       shortcut={findShortcut()}
       hintHeight={useRoomForHint(LONG_HINT)}
       hint={
-        <>
+        <AppText variant="small" tone="secondText">
           {lead}:{' '}
           <AppText variant="emphasis" tone={balanceTone(balanceMinor)}>
             {describeBalance(balanceMinor, money)}
           </AppText>
-        </>
+        </AppText>
       }
     />
   );

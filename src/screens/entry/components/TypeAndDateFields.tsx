@@ -28,7 +28,6 @@ export function TypeAndDateFields({
     date.fieldState.isDirty && isOverAYearAgo(date.field.value, currentDay());
   return (
     <>
-      {' '}
       <WrapRow of="blocks">
         <PickerField
           label="Type"

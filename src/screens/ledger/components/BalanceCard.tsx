@@ -19,6 +19,8 @@ interface BalanceCardProps {
   onStatement: () => void;
 }
 
+const SHORTCUT_WIDTH = 110;
+
 /** The all-time balance, which no filter changes, over the totals. */
 export function BalanceCard({
   ledger,
@@ -30,7 +32,8 @@ export function BalanceCard({
   const { balanceMinor } = cachedStandingOf(ledger);
   // In very large text the totals scroll with the rows, and the menu leads to the statement.
   const isCramped = useIsCramped();
-  const isNarrow = useWindowDimensions().width < 360;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < 360;
 
   return (
     <View
@@ -47,7 +50,11 @@ export function BalanceCard({
           of="words"
           style={styles.balance}
         >
-          <BalanceFigure balanceMinor={balanceMinor} variant="title" />
+          <BalanceFigure
+            balanceMinor={balanceMinor}
+            variant="title"
+            besideWidth={isCramped ? 0 : SHORTCUT_WIDTH * fontScale}
+          />
         </WrapRow>
         {!isCramped && (
           <Pill

@@ -57,7 +57,7 @@ export function WhatItHolds({
           icon="backup-restore"
           title={settings.businessName}
           message={
-            <AppText variant="detail" tone="secondText">
+            <AppText variant="detail" tone="secondText" centered>
               {words.name} made on {formatInstant(madeAt)}
             </AppText>
           }

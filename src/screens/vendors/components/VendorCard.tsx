@@ -15,12 +15,14 @@ import { space } from '../../../theme/sizes';
 import { textStyles } from '../../../theme/textStyles';
 import { useAppTheme } from '../../../theme/themes';
 
+const INITIALS_SIZE = 44;
+
 function Initials({ name }: { name: string }): ReactNode {
   const { palette } = useAppTheme();
   return (
     <Avatar.Text
       label={initialsOf(name)}
-      size={44}
+      size={INITIALS_SIZE}
       color={palette.secondText}
       labelStyle={textStyles.strong}
       style={{ backgroundColor: palette.muted }}
@@ -60,7 +62,11 @@ export const VendorCard = memo(function VendorCardBody({
             </AppText>
           </View>
           <View style={[styles.lines, styles.balance]}>
-            <BalanceFigure balanceMinor={balanceMinor} variant="strong" />
+            <BalanceFigure
+              balanceMinor={balanceMinor}
+              variant="strong"
+              besideWidth={isCramped ? 0 : INITIALS_SIZE + space.md}
+            />
           </View>
         </WrapRow>
       </TappableCard>
