@@ -4,6 +4,8 @@ import { printPlugin } from './server/printPlugin.mts';
 
 // With `.web.js` first, each library finds its own web build.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+// React Native libraries ship JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
@@ -11,10 +13,12 @@ export default defineConfig(({ mode }) => ({
   cacheDir: `../node_modules/.vite/${mode}`,
   plugins: [react(), printPlugin()],
   server: { host: '127.0.0.1' },
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: {
-    // React Native libraries ship JSX in .js files.
-    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    rolldownOptions: { moduleTypes },
   },
 }));
