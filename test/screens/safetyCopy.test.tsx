@@ -82,6 +82,31 @@ describe.each([
   });
 });
 
+describe('when the book could not be read only for a moment,', () => {
+  async function openCopy() {
+    const phone = await launchWith(springLedger());
+    phone.storage.nextRead.fail();
+    await restart(phone);
+    await tap(/^Restore the copy/);
+  }
+
+  test("the copy's screen does not advise deleting it", async () => {
+    await openCopy();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Your book can be read again, so there is no need to restore it.',
+    );
+  });
+
+  test("the copy's screen opens it", async () => {
+    await openCopy();
+
+    await tap('Open your book');
+
+    expect(vendorNames()).toEqual(['Metro Supplies']);
+  });
+});
+
 test('an unreadable book never replaces the copy', async () => {
   const phone = await launchWith(springLedger());
   nextMorning();

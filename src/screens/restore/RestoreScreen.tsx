@@ -9,12 +9,15 @@ import { PickBackupButton } from '../../components/ui/PickBackupButton';
 import { WorkUnderWay } from '../../components/ui/WorkUnderWay';
 import type { RouteProps } from '../../navigation/routeParams';
 import { showError } from '../../services/toasts';
+import { useStoreDispatch } from '../../state/hooks';
+import { openBook } from '../../state/thunks/launch';
 import { mayReplace } from '../../state/thunks/restore';
 import { RefusedFile } from './components/RefusedFile';
 import { WhatItHolds } from './components/WhatItHolds';
 import { useRestore } from './useRestore';
 
 export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactNode {
+  const dispatch = useStoreDispatch();
   const { finding, percentDone, isRestoring, restore } = useRestore(
     route.params,
   );
@@ -43,8 +46,20 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>): ReactNode {
       <PickBackupButton label="Choose another file" />,
     );
   }
+  const contents = (
+    <WhatItHolds {...finding} isSafetyCopy={route.params.isSafetyCopy} />
+  );
+  if (finding.stored === 'readableAgain') {
+    return screenOf(
+      contents,
+      <ActionButton
+        label="Open your book"
+        onPress={() => dispatch(openBook())}
+      />,
+    );
+  }
   return screenOf(
-    <WhatItHolds {...finding} isSafetyCopy={route.params.isSafetyCopy} />,
+    contents,
     mayReplace(finding.stored) && (
       <>
         {isRestoring && (

@@ -11,7 +11,11 @@ import { keepSafetyCopy } from './safetyCopy';
 
 /** What a restore would replace. */
 export type StoredNow =
-  'noVendors' | 'unreadableBook' | 'healthyBook' | 'newerBook';
+  | 'noVendors'
+  | 'unreadableBook'
+  | 'healthyBook'
+  | 'readableAgain'
+  | 'newerBook';
 
 export function mayReplace(stored: StoredNow): boolean {
   return stored === 'noVendors' || stored === 'unreadableBook';
@@ -19,10 +23,15 @@ export function mayReplace(stored: StoredNow): boolean {
 
 /** Asks storage itself, since a book that failed to open may be readable by now. */
 function readStoredNow(): Thunk<StoredNow> {
-  return async (_dispatch, _getState, { bookStorage }) => {
+  return async (_dispatch, getState, { bookStorage }) => {
     try {
       const { ledgers } = await bookStorage.read();
-      return Object.keys(ledgers).length > 0 ? 'healthyBook' : 'noVendors';
+      if (Object.keys(ledgers).length === 0) {
+        return 'noVendors';
+      }
+      return getState().book.status === 'open'
+        ? 'healthyBook'
+        : 'readableAgain';
     } catch (error) {
       return bookProblemOf(error) === 'newerVersion'
         ? 'newerBook'

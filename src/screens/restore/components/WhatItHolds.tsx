@@ -32,6 +32,8 @@ const WARNINGS: Record<StoredNow, string | null> = {
     'This phone holds a book that cannot be read. It may be newer, and it will be replaced.',
   healthyBook:
     'This phone already holds a book, and a restore never replaces one. To restore this, delete all data first.',
+  readableAgain:
+    'Your book can be read again, so there is no need to restore it.',
   newerBook:
     'This phone holds a book from a newer Dueleaf. Update the app to open it.',
 };
@@ -51,6 +53,12 @@ export function WhatItHolds({
       {warning && <FieldAlert kind="error" message={warning} />}
       {mayReplace(stored) && (
         <FieldAlert kind="caution" message={words.caution} />
+      )}
+      {stored === 'readableAgain' && !isSafetyCopy && (
+        <FieldAlert
+          kind="caution"
+          message="To replace it with this backup, open it and delete all data first."
+        />
       )}
       <Panel>
         <Notice
