@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { BACKUP_V1, pickFile } from '../support/backups';
 import { aPayment, aPurchase, aVendor } from '../support/builders';
 import { storedRecords } from '../support/storedRecords';
 import {
@@ -8,6 +9,7 @@ import {
   doubleTap,
   fill,
   launchWith,
+  openLedger,
   runningBalances,
   tap,
   wait,
@@ -122,6 +124,27 @@ describe('the offer', () => {
     storage.nextWrite.hold();
 
     await addEntry('+ Purchase', '1');
+
+    expect(undoButton()).toBeNull();
+  });
+
+  test('ends when the entry is opened again', async () => {
+    await openOneDay();
+    await editPayment();
+
+    await tap(/^Payment of/);
+
+    expect(undoButton()).toBeNull();
+  });
+
+  test('ends when a restore is asked for', async () => {
+    const phone = await openLedger();
+    await deleteVendor();
+    await tap('Settings');
+    await pickFile(phone, BACKUP_V1);
+    phone.storage.nextWrite.hold();
+
+    await tap('Restore');
 
     expect(undoButton()).toBeNull();
   });

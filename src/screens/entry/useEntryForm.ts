@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { findEntry } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
 import {
@@ -18,6 +18,7 @@ import { useRecordForm, type FormControl } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showWithUndo } from '../../services/toasts';
 import { useLedger, useMoney, useStoreDispatch } from '../../state/hooks';
+import { undo } from '../../state/slices/undo';
 import { editEntry } from '../../state/thunks/changes';
 import { blankValues, valuesOf } from './entryValues';
 import { useAdding } from './useAdding';
@@ -70,6 +71,12 @@ export function useEntryForm({
   const adding = useAdding(recordForm);
   const values = form.watch();
   const chosenLedger = useLedger(values.vendorId) ?? ledger;
+
+  useEffect(() => {
+    if (entryId) {
+      dispatch(undo.actions.entryOpened(entryId));
+    }
+  }, [dispatch, entryId]);
 
   async function editAndClose([draft]: EntryDraft[]): Promise<void> {
     await dispatch(editEntry(draft));

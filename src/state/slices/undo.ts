@@ -1,6 +1,7 @@
 import {
   createAction,
   createSlice,
+  current,
   freeze,
   isAnyOf,
   type PayloadAction,
@@ -30,6 +31,14 @@ export const undo = createSlice({
     ) {
       if (payload.turn === state.turn) {
         state.offer = freeze(payload.offer);
+      }
+    },
+    /** The form would go on showing what was undone, and save it again. */
+    entryOpened(state, { payload: entryId }: PayloadAction<string>) {
+      if (
+        current(state).offer?.putEntries.some(entry => entry.id === entryId)
+      ) {
+        state.offer = null;
       }
     },
   },
