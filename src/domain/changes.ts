@@ -109,6 +109,7 @@ export function addingEntries(
   book: Book,
   drafts: EntryDraft[],
   now: Date,
+  removeEntryIds: string[] = [],
 ): Change {
   const ledgers = drafts.map(draft => requireLedger(book, draft.vendorId));
   const putEntries: Entry[] = [];
@@ -119,7 +120,7 @@ export function addingEntries(
     );
     putEntries.push({ ...draft, createdAt, updatedAt: now.toISOString() });
   });
-  return touching(ledgers, { ...NO_CHANGE, putEntries }, now);
+  return touching(ledgers, { ...NO_CHANGE, putEntries, removeEntryIds }, now);
 }
 
 /** A draft that names another vendor moves the entry there. */

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showError } from '../services/toasts';
+import { ErrorWithAdvice, showError } from '../services/toasts';
 
 interface Task {
   isBusy: boolean;
@@ -20,8 +20,10 @@ export function useTask(failureMessage: string, showFailure = showError): Task {
     setBusy(true);
     try {
       await work();
-    } catch {
-      showFailure(failureMessage);
+    } catch (error) {
+      const advice =
+        error instanceof ErrorWithAdvice ? `. ${error.message}` : '';
+      showFailure(failureMessage + advice);
     }
     isRunning.current = false;
     setBusy(false);

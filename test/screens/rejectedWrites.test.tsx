@@ -7,6 +7,7 @@ import {
   balance,
   deleteAllData,
   entryRows,
+  fill,
   launchWith,
   openLedger,
   restart,
@@ -78,5 +79,62 @@ describe('when storage cannot be read again either,', () => {
       'Gupta Dairy, Settled, no entries yet',
       'Metro Supplies, You owe ₹100.00, last entry 7 Jan 2027',
     ]);
+  });
+});
+
+describe('a retry of a change that was stored unseen', () => {
+  async function openLedgerThatLosesAReply() {
+    const { storage } = await openLedger();
+    storage.nextReply.fail();
+    storage.nextRead.fail();
+  }
+
+  test('drops a payment that was taken off the form', async () => {
+    await openLedgerThatLosesAReply();
+    await tap('+ Purchase');
+    await fill('Amount', '100');
+    await tap('All of it', 'Save');
+
+    await fill('Paid on the spot', '');
+    await tap('Save');
+
+    expect(balance()).toHaveTextContent('You owe ₹100.00');
+  });
+
+  test('offers no Undo, as the old records are gone', async () => {
+    await openLedgerThatLosesAReply();
+
+    await tap('More', 'Delete vendor', 'Delete', 'Delete');
+
+    expect(screen.getByText('Vendor deleted')).toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+});
+
+describe('when a failed write finds storage emptied,', () => {
+  async function saveOnEmptiedStorage() {
+    const phone = await openLedger(springLedger());
+    phone.storage.values.clear();
+    phone.storage.nextWrite.fail();
+    await addEntry('+ Purchase', '100');
+    return phone;
+  }
+
+  test('the form advises a backup', async () => {
+    await saveOnEmptiedStorage();
+
+    expect(
+      screen.getByText(/The stored book is damaged, so send a backup now$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('that backup holds the whole book', async () => {
+    const { files, sharer } = await saveOnEmptiedStorage();
+
+    await tap('Back', 'Discard', 'Back', 'Settings', 'Send a backup');
+
+    expect(files.get(sharer.sheets[0].path)).toContain(
+      '"entryCount":4,"netMinor":130000',
+    );
   });
 });

@@ -27,9 +27,17 @@ export function useAdding({
   // Bills that were typed during a write that failed. Each waits for the one before it.
   const waitingBills = useRef<EntryValues[]>([]);
 
+  async function add(
+    drafts: EntryDraft[],
+    { paymentId }: EntryValues,
+  ): Promise<void> {
+    const [entry, payment] = drafts;
+    await dispatch(addEntries(drafts, payment ? [] : [paymentId]));
+    markInLedger(entry.id);
+  }
+
   async function addAndClose(drafts: EntryDraft[]): Promise<void> {
-    await dispatch(addEntries(drafts));
-    markInLedger(drafts[0].id);
+    await add(drafts, form.getValues());
     close();
   }
 
@@ -42,7 +50,7 @@ export function useAdding({
     putBack(waitingBills.current.pop());
     form.setFocus('amount');
     try {
-      await dispatch(addEntries(drafts));
+      await add(drafts, typed);
     } catch (error) {
       if (!hasNoText(form.getValues())) {
         waitingBills.current.push(form.getValues());
@@ -51,7 +59,6 @@ export function useAdding({
       throw error;
     }
     hasSavedOne.current = true;
-    markInLedger(drafts[0].id);
     showSuccess(`Saved the ${nameEntry(drafts[0], money)}`);
   }
 

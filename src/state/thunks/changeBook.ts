@@ -1,17 +1,31 @@
 import { holdsChange, type Change } from '../../domain/applyChange';
 import { undoing } from '../../domain/changes';
-import type { Book } from '../../domain/records';
+import { isBlank, type Book } from '../../domain/records';
+import { ErrorWithAdvice } from '../../services/toasts';
 import { selectIsBookUsable } from '../selectors/book';
 import { book } from '../slices/book';
 import { changeAsked, undo } from '../slices/undo';
+import { UnreadableBookError } from '../storage/format';
 import type { Thunk } from '../store';
-import { readBook } from './launch';
 
-/** A write can be stored and still reject, so after one, storage has the last word. */
+/**
+ * A write can be stored and still reject, so after one, storage has the last word.
+ * If storage has lost the book, the one in memory stays, as it can still be backed up.
+ */
 export function readAgain(): Thunk<Book> {
-  return async dispatch => {
+  return async (dispatch, getState, { bookStorage }) => {
+    const isShownWhole =
+      selectIsBookUsable(getState()) && !isBlank(getState().book);
+    const loss = new ErrorWithAdvice(
+      'The stored book is damaged, so send a backup now',
+    );
     dispatch(book.actions.doubted());
-    const stored = await dispatch(readBook());
+    const stored = await bookStorage.read().catch(error => {
+      throw error instanceof UnreadableBookError && isShownWhole ? loss : error;
+    });
+    if (isBlank(stored) && isShownWhole) {
+      throw loss;
+    }
     dispatch(book.actions.opened(stored));
     return stored;
   };
@@ -47,13 +61,15 @@ export function changeBook(
     const { turn } = getState().undo;
 
     await storageQueue(async () => {
-      if (getState().book.isInDoubt) {
+      const { isInDoubt } = getState().book;
+      if (isInDoubt) {
         await dispatch(readAgain());
       }
       const before = getState().book;
       const change = build(before);
       await dispatch(commit(change));
-      if (offersUndo) {
+      // After a doubt, an earlier try may have replaced the records that Undo needs.
+      if (offersUndo && !isInDoubt) {
         dispatch(
           undo.actions.offered({ turn, offer: undoing(before, change) }),
         );

@@ -30,8 +30,14 @@ export function deleteVendor(vendorId: string): Thunk {
   });
 }
 
-export function addEntries(drafts: EntryDraft[]): Thunk {
-  return changeBook(book => addingEntries(book, drafts, new Date()));
+/** `droppedIds` are entries that a failed try may have stored, and that are no longer wanted. */
+export function addEntries(
+  drafts: EntryDraft[],
+  droppedIds: string[] = [],
+): Thunk {
+  return changeBook(book =>
+    addingEntries(book, drafts, new Date(), droppedIds),
+  );
 }
 
 export function editEntry(draft: EntryDraft): Thunk {

@@ -4,7 +4,7 @@ import { bookProblemOf, UnreadableBookError } from '../storage/format';
 import type { Thunk } from '../store';
 
 /** Android deletes a database that it finds corrupt. Only the safety copy tells that from a new install. */
-export function readBook(): Thunk<Book> {
+function readBook(): Thunk<Book> {
   return async (_dispatch, _getState, { bookStorage, backupFiles }) => {
     const stored = await bookStorage.read();
     if (isBlank(stored) && (await backupFiles.findSafetyCopy()) !== null) {
