@@ -104,17 +104,36 @@ test('a second tap shows no error', async () => {
   expect(screen.queryByText('Enter an amount')).toBeNull();
 });
 
-test('a bill typed during a write that fails comes back after the retry', async () => {
-  const { storage } = await openLedger();
-  const endWrite = storage.nextWrite.hold();
-  await addEntry('+ Purchase', '40', 'Save and add another');
-  await fill('Amount', '12');
-  endWrite(Promise.reject(new Error('Disk full')));
-  await wait();
+describe('a bill typed during a write that fails', () => {
+  async function typeDuringFailure() {
+    const { storage } = await openLedger();
+    await addEntry('+ Purchase', '100', 'Save and add another');
+    const endWrite = storage.nextWrite.hold();
+    await fill('Amount', '40');
+    await tap('Save and add another');
+    await fill('Amount', '12');
+    endWrite(Promise.reject(new Error('Disk full')));
+    await wait();
+  }
 
-  await tap('Save');
+  test('comes back once the failed bill is saved', async () => {
+    await typeDuringFailure();
 
-  expect(
-    screen.getByText('After this ₹12.00 purchase: You owe ₹52.00'),
-  ).toBeVisible();
+    await tap('Save');
+
+    expect(
+      screen.getByText('After this ₹12.00 purchase: You owe ₹152.00'),
+    ).toBeVisible();
+  });
+
+  test('comes back if the failed bill is erased', async () => {
+    await typeDuringFailure();
+
+    await fill('Amount', '');
+    await tap('Save');
+
+    expect(
+      screen.getByText('After this ₹12.00 purchase: You owe ₹112.00'),
+    ).toBeVisible();
+  });
 });

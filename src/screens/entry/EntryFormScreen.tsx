@@ -36,6 +36,7 @@ function EntryForm(target: EntryTarget): ReactNode {
       label="Save and add another"
       outlined
       compact
+      disabled={isSaving}
       onPress={form.saveAndAddAnother}
     />
   );

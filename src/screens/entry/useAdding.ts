@@ -68,23 +68,21 @@ export function useAdding({
     }
   }
 
-  function isAllSaved(): boolean {
-    return hasSavedOne.current && hasNoText(form.getValues());
-  }
-
-  function save(): void {
-    if (isAllSaved()) {
-      close();
+  /** `ifAllSaved` runs when earlier bills are stored and no other is typed or waiting. */
+  function saveOr(store: typeof addAndClose, ifAllSaved?: () => void): void {
+    const isBlank = hasNoText(form.getValues());
+    const hasWaitingBill = waitingBills.current.length > 0;
+    if (isBlank && hasWaitingBill) {
+      putBack(waitingBills.current.pop());
+    } else if (isBlank && hasSavedOne.current) {
+      ifAllSaved?.();
     } else {
-      submit(waitingBills.current.length > 0 ? addAndGoOn : addAndClose);
+      submit(hasWaitingBill ? addAndGoOn : store);
     }
   }
 
-  function saveAndAddAnother(): void {
-    if (!isAllSaved()) {
-      submit(addAndGoOn);
-    }
-  }
-
-  return { save, saveAndAddAnother };
+  return {
+    save: () => saveOr(addAndClose, close),
+    saveAndAddAnother: () => saveOr(addAndGoOn),
+  };
 }
