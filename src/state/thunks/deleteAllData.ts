@@ -28,8 +28,8 @@ export function deleteAllData(): Thunk {
     dispatch(book.actions.deletingStarted());
     try {
       await fileQueue(sharer.removeWorkingFiles);
-      await fileQueue(sharer.removeSavedFiles);
       await copyQueue(backupFiles.removeSafetyCopy);
+      await fileQueue(sharer.removeSavedFiles);
       await storageQueue(() => dispatch(clearKeys()));
     } catch (error) {
       dispatch(book.actions.deletingFailed());
