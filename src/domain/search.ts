@@ -14,7 +14,7 @@ interface PreparedEntry {
  * Each text holds "INV-118" in both its forms, so that "INV118" finds it too.
  * They are folded as one, since outside English each fold is a slow call to the system.
  */
-export function prepareTexts(texts: string[]): string[] {
+function prepareTexts(texts: string[]): string[] {
   const all = foldForSearch(
     texts.map(text => text.replaceAll('\n', ' ')).join('\n'),
   );
@@ -41,10 +41,20 @@ export function prepareEntries(entries: Entry[]): PreparedEntry[] {
   }));
 }
 
-export function holdsTerm(prepared: string, { text, joined }: Term): boolean {
-  return (
-    prepared.includes(text) || (joined !== text && prepared.includes(joined))
-  );
+export function holdsTerm(prepared: string, { texts }: Term): boolean {
+  return texts.length === 1
+    ? prepared.includes(texts[0])
+    : texts.some(text => prepared.includes(text));
+}
+
+function matcherOf(term: Term): (entry: PreparedEntry) => boolean {
+  const { amountStarts, words } = term;
+  const wordMatchers = words.map(matcherOf);
+  return entry =>
+    holdsTerm(entry.text, term) ||
+    (amountStarts.length > 0 &&
+      amountStarts.some(start => entry.amount.startsWith(start))) ||
+    (words.length > 0 && wordMatchers.every(matches => matches(entry)));
 }
 
 /** The entries whose note, reference and amount match every term between them. */
@@ -54,11 +64,7 @@ export function searchEntries(
 ): Entry[] {
   let found = entries;
   for (const term of terms) {
-    found = found.filter(
-      ({ text, amount }) =>
-        holdsTerm(text, term) ||
-        term.amountStarts.some(start => amount.startsWith(start)),
-    );
+    found = found.filter(matcherOf(term));
   }
   return found.map(({ entry }) => entry);
 }

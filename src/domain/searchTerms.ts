@@ -6,11 +6,12 @@ import { digitsOf, readAmount } from './typedAmount';
 
 /** One word of a query, or one amount. An entry must match it in one of these ways. */
 export interface Term {
-  text: string;
-  /** The same text, as "inv118" for "inv-118". */
-  joined: string;
+  /** Its spellings: "inv-118", "inv118" and "inv 118". */
+  texts: string[];
   /** What an amount written as "1200.50" may start with. */
   amountStarts: string[];
+  /** The words of an amount such as "118 500.00", which may be meant apart. */
+  words: Term[];
 }
 
 const JOINING_MARKS = /[-/_#–]/g;
@@ -22,13 +23,16 @@ export function withoutJoiningMarks(text: string): string {
   return text.replace(JOINING_MARKS, '');
 }
 
+function hasSign(typed: string, money: MoneyFormat): boolean {
+  return bareNumber(typed, money) !== plainlyWritten(typed);
+}
+
 function amountStartsOf(typed: string, money: MoneyFormat): string[] {
-  const bare = bareNumber(typed, money);
-  const hasSign = bare !== plainlyWritten(typed);
-  if (hasSign) {
+  if (hasSign(typed, money)) {
     const reading = readAmount(typed, money);
     return 'minor' in reading ? [toDecimalText(reading.minor)] : [];
   }
+  const bare = bareNumber(typed, money);
   const starts = new Set<string>();
   const digits = digitsOf(bare, money);
   if (digits) {
@@ -65,12 +69,30 @@ function phrasesOf(query: string, money: MoneyFormat): string[] {
 
 export function textTermOf(phrase: string): Term {
   const text = foldForSearch(phrase);
-  return { text, joined: withoutJoiningMarks(text) || text, amountStarts: [] };
+  const spellings = [
+    text,
+    withoutJoiningMarks(text),
+    text.replace(JOINING_MARKS, ' ').trim(),
+  ];
+  return {
+    texts: [...new Set(spellings.map(spelling => spelling || text))],
+    amountStarts: [],
+    words: [],
+  };
+}
+
+function termOf(phrase: string, money: MoneyFormat): Term {
+  const words = phrase.includes(' ') ? wordsOf(phrase) : [];
+  return {
+    ...textTermOf(phrase),
+    amountStarts: amountStartsOf(phrase, money),
+    // In "Rs. 500", the 500 must not go on to find 5,000.00.
+    words: words.map(word =>
+      hasSign(phrase, money) ? textTermOf(word) : termOf(word, money),
+    ),
+  };
 }
 
 export function termsOf(query: string, money: MoneyFormat): Term[] {
-  return phrasesOf(query, money).map(phrase => ({
-    ...textTermOf(phrase),
-    amountStarts: amountStartsOf(phrase, money),
-  }));
+  return phrasesOf(query, money).map(phrase => termOf(phrase, money));
 }

@@ -19,6 +19,7 @@ interface NumberParts {
 }
 
 const MINUS = /^[-−–]|[-−–]$/;
+const STARTS_WITH_MARK = /^[.,]/;
 const LAST_MARK = /^([\d.,'٬ ]*)([.,٫])(\d*)$/;
 const UNGROUPED = /^\d*$/;
 const WESTERN_GROUPING = /^[1-9]\d{0,2}([.,'٬ ])\d{3}(\1\d{3})*$/;
@@ -93,8 +94,8 @@ export function readAmount(typed: string, money: MoneyFormat): AmountReading {
     return { problem: 'minus' };
   }
   // "₹.75" is 0.75 to some people, and 75 to those who write "Rs.75".
-  if (bare.startsWith('.') && !text.startsWith('.')) {
-    return { problem: 'dotAfterSign' };
+  if (STARTS_WITH_MARK.test(bare) && !STARTS_WITH_MARK.test(text)) {
+    return { problem: bare.startsWith('.') ? 'dotAfterSign' : 'notAnAmount' };
   }
   if (mayBeSeveralNumbers(typed, bare, money)) {
     return { problem: 'severalNumbers' };

@@ -45,6 +45,8 @@ describe.each([
     ['INV118', 'INV-118'],
     ['inv 118', 'INV-118'],
     ['inv-118', 'INV118'],
+    ['BILL-77', 'Bill 77'],
+    ['rs 204', 'RS-204'],
     ['(', 'Oil (tins)'],
     ['-', 'INV-118'],
     ['.*', 'Mix .*'],
@@ -79,6 +81,12 @@ test("the words may be spread over the vendor's name, the note and the amount", 
       name: 'Agarwal Mill',
     }),
   ).toEqual([rice]);
+});
+
+test('two numbers that could be one amount are tried apart too', () => {
+  expect(
+    findsEntry('inv 118 500.00', { reference: 'INV-118', amountMinor: 500_00 }),
+  ).toBe(true);
 });
 
 describe('among amounts,', () => {
