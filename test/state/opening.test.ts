@@ -65,11 +65,7 @@ test.each([
   ['no middle page', without('entries.1'), 'incomplete'],
   ['no last page', without('entries.2'), 'incomplete'],
   ['an emptied page', { ...threePages, 'entries.1': '[]' }, 'incomplete'],
-  [
-    'a page too many',
-    { ...threePages, 'entries.3': threePages['entries.2'] },
-    'incomplete',
-  ],
+  ['a page too many', withRecord('entries.3', aPurchase(100)), 'incomplete'],
   [
     'a lost vendor that had no entries',
     { ...storedBook([{}]), vendors: '[]' },
@@ -82,6 +78,11 @@ test.each([
   ],
   ['a negative amount', withRecord('entries', aPurchase(-100)), 'damaged'],
   ['an amount of zero', withRecord('entries', aPurchase(0)), 'damaged'],
+  [
+    'one page in place of another',
+    { ...threePages, 'entries.1': threePages.entries },
+    'damaged',
+  ],
   ['no vendors', without('vendors'), 'incomplete'],
   ['a newer format', { settings: '{"schemaVersion":3}' }, 'newerVersion'],
 ])('a book with %s is not opened', async (_fault, values, status) => {

@@ -1,3 +1,4 @@
+import { idsOf } from '../../domain/applyChange';
 import { inBatchesOf } from '../../domain/lists';
 import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
@@ -27,7 +28,12 @@ function pageKeysOf(list: ListName, storedKeys: string[]): string[] {
   return expected;
 }
 
-async function readPages<Item>(
+function hasRepeatedPage(pages: Pages<{ id: string }>): boolean {
+  const firstIds = idsOf(pages.flatMap(page => page.slice(0, 1)));
+  return new Set(firstIds).size < firstIds.length;
+}
+
+async function readPages<Item extends { id: string }>(
   storage: Storage,
   keys: string[],
   isItem: (value: unknown) => value is Item,
@@ -44,6 +50,9 @@ async function readPages<Item>(
       onPage?.(page, pages.length);
       pages.push(page);
     }
+  }
+  if (hasRepeatedPage(pages)) {
+    throw new UnreadableBookError('damaged');
   }
   return pages;
 }
