@@ -15,6 +15,11 @@ import {
   type TableLayout,
 } from './table';
 
+export interface PrintJob {
+  html: string;
+  fileName: string;
+}
+
 interface DocumentParts {
   setup: PageSetup;
   title: string;

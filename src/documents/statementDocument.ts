@@ -19,12 +19,13 @@ import {
   type Block,
 } from './blocks';
 import { fileNameOf } from './fileName';
-import { pagedDocument } from './pagedDocument';
+import { pagedDocument, type PrintJob } from './pagedDocument';
 import type { PageSetup } from './paper';
-import type { PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
 const TITLE = 'Statement of account';
+
+const NO_AMOUNTS = ENTRY_TYPES.map(() => '');
 
 const COLUMNS: Column[] = [
   { head: 'Date', kind: 'date' },
@@ -57,7 +58,7 @@ function entryRow(
 function entryRows({ rows }: Statement, money: MoneyFormat): Row[] {
   return rows.length > 0
     ? rows.map(row => entryRow(row, money))
-    : [{ kind: 'plain', cells: ['', NO_TRANSACTIONS, '', '', '', ''] }];
+    : [{ kind: 'plain', cells: ['', NO_TRANSACTIONS, '', ...NO_AMOUNTS, ''] }];
 }
 
 function openingRow(statement: Statement, money: MoneyFormat): Row {
@@ -65,7 +66,7 @@ function openingRow(statement: Statement, money: MoneyFormat): Row {
   const opening = markAdvance(statement.openingMinor, money.plain);
   return {
     kind: 'carried',
-    cells: [from, 'Opening balance', '', '', '', opening],
+    cells: [from, 'Opening balance', '', ...NO_AMOUNTS, opening],
   };
 }
 
@@ -79,7 +80,7 @@ function broughtForward({ cells }: Row): Row {
   const balance = cells[cells.length - 1];
   return {
     kind: 'carried',
-    cells: ['', 'Balance brought forward', '', '', '', balance],
+    cells: ['', 'Balance brought forward', '', ...NO_AMOUNTS, balance],
   };
 }
 

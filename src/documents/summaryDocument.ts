@@ -6,12 +6,13 @@ import { formatPhone } from '../domain/text';
 import { countOfVendors, markAdvance, TOTAL_LABELS } from '../domain/wording';
 import { closingLine, facts, masthead, runningHead, tiles } from './blocks';
 import { fileNameOf } from './fileName';
-import { pagedDocument } from './pagedDocument';
+import { pagedDocument, type PrintJob } from './pagedDocument';
 import type { PageSetup } from './paper';
-import type { PrintJob } from './printJob';
 import type { Column, Row } from './table';
 
 const TITLE = 'Summary of balances';
+
+const NO_AMOUNTS = ENTRY_TYPES.map(() => '');
 
 const COLUMNS: Column[] = [
   { head: 'Vendor', kind: 'mainText' },
@@ -40,12 +41,15 @@ function vendorRow(line: SummaryLine, money: MoneyFormat): Row {
 function vendorRows({ lines }: Summary, money: MoneyFormat): Row[] {
   return lines.length > 0
     ? lines.map(line => vendorRow(line, money))
-    : [{ kind: 'plain', cells: ['No vendors yet', '', '', '', '', ''] }];
+    : [{ kind: 'plain', cells: ['No vendors yet', '', '', ...NO_AMOUNTS, ''] }];
 }
 
 function totalRow({ payableMinor }: Summary, money: MoneyFormat): Row {
   const payable = money.plain(payableMinor);
-  return { kind: 'total', cells: ['Total payable', '', '', '', '', payable] };
+  return {
+    kind: 'total',
+    cells: ['Total payable', '', '', ...NO_AMOUNTS, payable],
+  };
 }
 
 export function summaryDocument(

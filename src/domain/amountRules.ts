@@ -3,7 +3,7 @@ import type { FieldCheck } from './fieldRules';
 import { MAX_AMOUNT_MINOR } from './limits';
 import { toFieldText, type MoneyFormat } from './money';
 import type { EntryType } from './records';
-import { readAmount, type AmountProblem } from './typedAmount';
+import { isBlankAmount, readAmount, type AmountProblem } from './typedAmount';
 
 function atLeast(money: MoneyFormat): string {
   return `Enter at least ${money.plain(1)}`;
@@ -16,15 +16,11 @@ function bothReadings(typed: string, money: MoneyFormat): string {
 }
 
 function errorOf(
-  problem: AmountProblem,
+  problem: Exclude<AmountProblem, 'empty' | 'minus'>,
   typed: string,
   money: MoneyFormat,
 ): string {
   switch (problem) {
-    case 'empty':
-      return 'Enter an amount';
-    case 'minus':
-      return atLeast(money);
     case 'dotAfterSign':
       return 'Leave out the dot after the currency sign, or put a 0 before it';
     case 'severalNumbers':
@@ -38,24 +34,26 @@ function errorOf(
   }
 }
 
-/** `ownErrors` replaces the usual words for a problem. Undefined makes it no error. */
-function checkAmount(
+/** An amount that may be zero, as a blank is. */
+function checkOptionalAmount(
   typed: string,
   money: MoneyFormat,
-  ownErrors: Partial<Record<AmountProblem, string>>,
+  ifMinus: string,
 ): FieldCheck<number> {
   const reading = readAmount(typed, money);
-  if ('problem' in reading) {
-    const { problem } = reading;
-    const error =
-      problem in ownErrors
-        ? ownErrors[problem]
-        : errorOf(problem, typed, money);
-    return { value: 0, error };
+  if ('minor' in reading) {
+    return reading.minor > MAX_AMOUNT_MINOR
+      ? { value: 0, error: `Enter at most ${money.plain(MAX_AMOUNT_MINOR)}` }
+      : { value: reading.minor };
   }
-  return reading.minor > MAX_AMOUNT_MINOR
-    ? { value: 0, error: `Enter at most ${money.plain(MAX_AMOUNT_MINOR)}` }
-    : { value: reading.minor };
+  switch (reading.problem) {
+    case 'empty':
+      return { value: 0 };
+    case 'minus':
+      return { value: 0, error: ifMinus };
+    default:
+      return { value: 0, error: errorOf(reading.problem, typed, money) };
+  }
 }
 
 export function checkEntryAmount(
@@ -63,27 +61,31 @@ export function checkEntryAmount(
   money: MoneyFormat,
   type: EntryType,
 ): FieldCheck<number> {
-  const minus = 'For returned goods, record a payment with a note';
-  const check = checkAmount(typed, money, type === 'purchase' ? { minus } : {});
-  return check.value === 0
-    ? { value: 0, error: check.error ?? atLeast(money) }
-    : check;
+  if (isBlankAmount(typed)) {
+    return { value: 0, error: 'Enter an amount' };
+  }
+  const ifMinus =
+    type === 'purchase'
+      ? 'For returned goods, record a payment with a note'
+      : atLeast(money);
+  const { value, error } = checkOptionalAmount(typed, money, ifMinus);
+  return value === 0 ? { value, error: error ?? atLeast(money) } : { value };
 }
 
-/** Blank and zero both say that nothing was paid. */
 export function checkPaidAmount(
   typed: string,
   money: MoneyFormat,
 ): FieldCheck<number> {
-  return checkAmount(typed, money, { empty: undefined });
+  return checkOptionalAmount(typed, money, atLeast(money));
 }
 
 export function checkOpeningAmount(
   typed: string,
   money: MoneyFormat,
 ): FieldCheck<number> {
-  return checkAmount(typed, money, {
-    empty: undefined,
-    minus: 'Leave out the minus and choose who owes below',
-  });
+  return checkOptionalAmount(
+    typed,
+    money,
+    'Leave out the minus and choose who owes below',
+  );
 }

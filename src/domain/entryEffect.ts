@@ -4,7 +4,7 @@ import type { MoneyFormat } from './money';
 import type { Entry, EntryDraft, Ledger } from './records';
 
 /** A ledger as a form sees it: without the entry that the form holds. */
-export interface Surroundings {
+interface Surroundings {
   isEdit: boolean;
   balanceMinor: number;
   /** What is owed just before the entry's place. */

@@ -3,7 +3,7 @@ import type { Day, Entry } from './records';
 import { compareAsText } from './text';
 
 /** What decides where an entry stands in its ledger. */
-export type Place = Pick<Entry, 'id' | 'date' | 'createdAt'>;
+type Place = Pick<Entry, 'id' | 'date' | 'createdAt'>;
 
 // An entry moved in from another ledger can share its instant with one here.
 function byOrderEntered(a: Place, b: Place): number {

@@ -83,10 +83,13 @@ function toHundredths(
     : { problem: 'tooManyDecimals' };
 }
 
+export function isBlankAmount(typed: string): boolean {
+  return /^[.,٫]?$/.test(plainlyWritten(typed));
+}
+
 /** Reads typed or pasted text straight into hundredths, with no rounding. */
 export function readAmount(typed: string, money: MoneyFormat): AmountReading {
-  const text = plainlyWritten(typed);
-  if (/^[.,٫]?$/.test(text)) {
+  if (isBlankAmount(typed)) {
     return { problem: 'empty' };
   }
   const bare = bareNumber(typed, money);
@@ -94,7 +97,10 @@ export function readAmount(typed: string, money: MoneyFormat): AmountReading {
     return { problem: 'minus' };
   }
   // "₹.75" is 0.75 to some people, and 75 to those who write "Rs.75".
-  if (STARTS_WITH_MARK.test(bare) && !STARTS_WITH_MARK.test(text)) {
+  if (
+    STARTS_WITH_MARK.test(bare) &&
+    !STARTS_WITH_MARK.test(plainlyWritten(typed))
+  ) {
     return { problem: bare.startsWith('.') ? 'dotAfterSign' : 'notAnAmount' };
   }
   if (mayBeSeveralNumbers(typed, bare, money)) {

@@ -93,3 +93,7 @@ export function describeEntry(entry: Entry, money: MoneyFormat): string {
     .filter(Boolean)
     .join(', ');
 }
+
+export function describeSaved(entry: EntryDraft, money: MoneyFormat): string {
+  return `Saved the ${nameEntry(entry, money)}`;
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { PrintJob } from '../documents/pagedDocument';
 import type { PageSetup } from '../documents/paper';
-import type { PrintJob } from '../documents/printJob';
 import type { SheetPurpose } from '../services/sharer';
 import { showError, showSuccess } from '../services/toasts';
 import { useStoreDispatch } from '../state/hooks';

@@ -19,14 +19,14 @@ export const STAGING_FOLDER = `${CachesDirectoryPath}/outgoing`;
 export const NOT_IN_ICLOUD = { NSURLIsExcludedFromBackupKey: true };
 
 export async function stage(
-  renderedPath: string,
+  finishedPath: string,
   fileName: string,
 ): Promise<string> {
   // A folder each, so that a file never replaces one that another app is still sending.
   const folder = `${STAGING_FOLDER}/${uuid()}`;
   const stagedPath = `${folder}/${fileName}`;
   await mkdir(folder);
-  await moveFile(renderedPath, stagedPath);
+  await moveFile(finishedPath, stagedPath);
   return stagedPath;
 }
 

@@ -5,7 +5,7 @@ export interface Sharer {
   /** Where saved PDFs go, as the user knows it, if that is outside the app. */
   publicFolderName(): string | null;
   /** Moves a finished file to where it can be shared, and gives its new path. */
-  stage(renderedPath: string, fileName: string): Promise<string>;
+  stage(finishedPath: string, fileName: string): Promise<string>;
   /** Copies a staged file to the public folder, or else to the app's own. */
   keepCopy(stagedPath: string, fileName: string): Promise<void>;
   /** Rejects on a failure and not on a cancel. It may never settle. */

@@ -13,7 +13,7 @@ import {
 import { darkPalette, lightPalette, type Palette } from './palette';
 import { fonts } from './textStyles';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   palette: Palette;
 }
 

@@ -27,7 +27,7 @@ function readingsOf(minor, money) {
     money.withSymbol(minor),
     money.plain(minor),
     toFieldText(minor, money),
-  ].map(shown => checkEntryAmount(shown, money).value);
+  ].map(shown => checkEntryAmount(shown, money, 'payment').value);
 }
 
 test.each(AT_HOME)(

@@ -5,6 +5,9 @@ import {
 import { createMoneyFormat } from '../../src/domain/money';
 import { rupees } from '../support/builders';
 
+const checkPayment = (typed, money) =>
+  checkEntryAmount(typed, money, 'payment');
+
 const NOT_AN_AMOUNT = 'That is not an amount. Type it like 1200.50';
 
 test.each([
@@ -47,7 +50,7 @@ test.each([
   ['0.01', 1],
   ['999,999,999.99', 99999999999],
 ])('%j is read as %i hundredths', (typed, minor) => {
-  expect(checkEntryAmount(typed, rupees)).toEqual({ value: minor });
+  expect(checkPayment(typed, rupees)).toEqual({ value: minor });
 });
 
 test.each([
@@ -92,7 +95,7 @@ test.each([
     ],
   ],
 ])('"%s" is the error for %j', (error, typings) => {
-  expect(typings.map(typed => checkEntryAmount(typed, rupees).error)).toEqual(
+  expect(typings.map(typed => checkPayment(typed, rupees).error)).toEqual(
     typings.map(() => error),
   );
 });
@@ -118,7 +121,7 @@ test.each([
   ['ar-LY', 'LYD', '7.250.000', 725000000],
   ['fr-TN', 'TND', '7 250', 725000],
 ])('on %s in %s, %j is %i hundredths', (locale, currency, typed, minor) => {
-  expect(checkEntryAmount(typed, createMoneyFormat(locale, currency))).toEqual({
+  expect(checkPayment(typed, createMoneyFormat(locale, currency))).toEqual({
     value: minor,
   });
 });
@@ -133,7 +136,7 @@ test.each([
   ['my-MM', 'MMK', '12.5 K', /^That is not an amount/],
 ])('on %s in %s, %j is refused with %s', (locale, currency, typed, error) => {
   expect(
-    checkEntryAmount(typed, createMoneyFormat(locale, currency)).error,
+    checkPayment(typed, createMoneyFormat(locale, currency)).error,
   ).toMatch(error);
 });
 

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { EntryValues } from '../../domain/entryRules';
 import type { EntryDraft } from '../../domain/records';
-import { nameEntry } from '../../domain/wording';
+import { describeSaved } from '../../domain/wording';
 import type { RecordForm } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showSuccess } from '../../services/toasts';
@@ -59,7 +59,7 @@ export function useAdding({
       throw error;
     }
     hasSavedOne.current = true;
-    showSuccess(`Saved the ${nameEntry(drafts[0], money)}`);
+    showSuccess(describeSaved(drafts[0], money));
   }
 
   function putBack(unsaved: EntryValues | undefined): void {

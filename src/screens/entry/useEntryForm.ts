@@ -6,6 +6,7 @@ import {
   latestEntryDate,
   type EntryValues,
 } from '../../domain/entryRules';
+import type { FormCheck } from '../../domain/formRules';
 import type {
   Entry,
   EntryDraft,
@@ -13,7 +14,7 @@ import type {
   Ledger,
 } from '../../domain/records';
 import { isolate } from '../../domain/text';
-import { nameEntry } from '../../domain/wording';
+import { describeSaved } from '../../domain/wording';
 import { useRecordForm, type FormControl } from '../../hooks/useRecordForm';
 import { useMarkInLedger } from '../../navigation/useMarkInLedger';
 import { showWithUndo } from '../../services/toasts';
@@ -59,13 +60,14 @@ export function useEntryForm({
   const [stored] = useState(() =>
     entryId ? findEntry(ledger, entryId) : undefined,
   );
+  const check = (typed: EntryValues): FormCheck<EntryValues, EntryDraft[]> =>
+    checkEntry(typed, money, latestEntryDate(currentDay(), stored?.date));
   const recordForm = useRecordForm(
     () =>
       stored
         ? valuesOf(stored, money)
         : blankValues(vendorId, type, currentDay()),
-    (typed: EntryValues) =>
-      checkEntry(typed, money, latestEntryDate(currentDay(), stored?.date)),
+    check,
   );
   const { form, isSaving, isClosing, submit, close } = recordForm;
   const adding = useAdding(recordForm);
@@ -83,7 +85,7 @@ export function useEntryForm({
     markInLedger(draft.id);
     showWithUndo(
       draft.vendorId === vendorId
-        ? `Saved the ${nameEntry(draft, money)}`
+        ? describeSaved(draft, money)
         : `Moved to ${isolate(chosenLedger.vendor.name)}`,
     );
     close();
@@ -92,7 +94,7 @@ export function useEntryForm({
   return {
     control: form.control,
     values,
-    drafts: checkEntry(values, money, values.date).draft,
+    drafts: check(values).draft,
     ledger: chosenLedger,
     stored,
     hasChanges: form.formState.isDirty,

@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTask } from '../../hooks/useTask';
 import type { RouteParams } from '../../navigation/routeParams';
 import { showSuccess } from '../../services/toasts';
@@ -35,16 +35,13 @@ export function useRestore(source: RouteParams['Restore']): Restore {
     'Could not restore. Free some space on the phone, and try again',
   );
   const [finding, setFinding] = useState<Finding | null>(null);
-  const [percentDone, showProgress] = useReducer(
-    (_percent: number, done: number) => Math.floor(done * 100),
-    0,
-  );
+  const [percentDone, setPercentDone] = useState(0);
 
   useEffect(() => {
     const check = source.isSafetyCopy ? checkSafetyCopy : checkPickedFile;
     async function examine(): Promise<Finding> {
       try {
-        const backup = await dispatch(check(source.file, showProgress));
+        const backup = await dispatch(check(source.file, setPercentDone));
         return { backup, stored: await dispatch(findStoredNow()) };
       } catch (error) {
         return {
@@ -54,13 +51,13 @@ export function useRestore(source: RouteParams['Restore']): Restore {
       }
     }
     setFinding(null);
-    showProgress(0);
+    setPercentDone(0);
     examine().then(setFinding);
   }, [dispatch, source]);
 
   async function restore(backup: CheckedBackup): Promise<void> {
-    showProgress(0);
-    const outcome = await dispatch(restoreBackup(backup, showProgress));
+    setPercentDone(0);
+    const outcome = await dispatch(restoreBackup(backup, setPercentDone));
     if (outcome === 'restored') {
       showSuccess('Your book is restored');
     } else {

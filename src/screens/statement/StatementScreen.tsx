@@ -6,8 +6,8 @@ import {
 import { Screen } from '../../components/layout/Screen';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { BlankList } from '../../components/lists/BlankList';
+import type { PrintJob } from '../../documents/pagedDocument';
 import type { PageSetup } from '../../documents/paper';
-import type { PrintJob } from '../../documents/printJob';
 import { statementDocument } from '../../documents/statementDocument';
 import { currentDay } from '../../domain/days';
 import { MAX_STATEMENT_ROWS } from '../../domain/limits';

@@ -10,6 +10,7 @@ import { Panel } from '../../components/ui/Panel';
 import { checkVendor, type VendorValues } from '../../domain/formRules';
 import { toFieldText, type MoneyFormat } from '../../domain/money';
 import type { Vendor, VendorDraft } from '../../domain/records';
+import { isolate } from '../../domain/text';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import type { RouteProps } from '../../navigation/routeParams';
 import { showSuccess } from '../../services/toasts';
@@ -53,7 +54,7 @@ export function VendorFormScreen({
 
   async function save(draft: VendorDraft): Promise<void> {
     await dispatch(saveVendor(draft));
-    showSuccess(`Saved ${draft.name}`);
+    showSuccess(`Saved ${isolate(draft.name)}`);
     close();
   }
 

@@ -1,5 +1,4 @@
 import type { Entry, Settings, Vendor } from '../../domain/records';
-import { PAGE_SIZE } from '../storage/pages';
 import {
   hasCounts,
   isEntry,
@@ -14,6 +13,7 @@ const NOT_ASCII = /[\u0080-\uFFFF]+/g;
 const BYTE_ORDER_MARK = /^\xEF\xBB\xBF/;
 
 export const BACKUP_EXTENSION = 'jsonl';
+export const RECORDS_PER_LINE = 250;
 /** Enough of a file's start to hold any header. */
 export const HEADER_BYTES = 4096;
 
@@ -84,13 +84,9 @@ function fromUtf8(bytes: string): string {
   return decodeURIComponent(escape(bytes));
 }
 
-/** Undefined for a line that is no JSON. Another program may have saved it in UTF-8. */
+/** Another program may have saved the line in UTF-8. */
 export function parseLine(line: string): unknown {
-  try {
-    return JSON.parse(line.replace(NOT_ASCII, fromUtf8).trim());
-  } catch {
-    return undefined;
-  }
+  return JSON.parse(line.replace(NOT_ASCII, fromUtf8).trim());
 }
 
 export function toHeader(value: unknown): BackupHeader {
@@ -118,7 +114,7 @@ export function toPage(value: unknown): BackupPage {
   if (
     isObject(value) &&
     Array.isArray(value.records) &&
-    value.records.length <= PAGE_SIZE
+    value.records.length <= RECORDS_PER_LINE
   ) {
     const { list, records } = value;
     if (list === 'vendors' && records.every(isVendor)) {

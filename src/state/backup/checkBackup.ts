@@ -8,8 +8,8 @@ import {
   type BackupHeader,
   type BackupProblem,
 } from './backupFormat';
+import type { OnProgress } from './progress';
 import { openBackup } from './readBackup';
-import type { OnProgress } from './writeBackup';
 
 /** What a sound backup holds. */
 export interface CheckedBackup extends BackupHeader {

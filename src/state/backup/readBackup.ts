@@ -10,7 +10,7 @@ import {
   type BackupHeader,
   type BackupPage,
 } from './backupFormat';
-import type { OnProgress } from './writeBackup';
+import { percentOf, type OnProgress } from './progress';
 
 const PIECE_BYTES = 256_000;
 // More than the fullest page takes, and as much as Android can read back as one value.
@@ -34,7 +34,7 @@ function lineReader(
   let unfinishedLine = '';
 
   async function readPiece(): Promise<void> {
-    onProgress?.(position / size);
+    onProgress?.(percentOf(position, size));
     const piece = await files.read(path, position, PIECE_BYTES);
     if (piece === '' || unfinishedLine.length > MAX_LINE_BYTES) {
       throw new BadBackupError('damaged');
@@ -50,12 +50,15 @@ function lineReader(
       await readPiece();
     }
     const line = wholeLines.shift();
-    const value = line && parseLine(line);
-    if (line && value === undefined) {
+    if (line === undefined) {
+      return undefined;
+    }
+    try {
+      return parseLine(line);
+    } catch {
       const isLastLine = position >= size && wholeLines.length === 0;
       throw new BadBackupError(isLastLine ? 'incomplete' : 'damaged');
     }
-    return value;
   };
 }
 

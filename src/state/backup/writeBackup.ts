@@ -2,11 +2,13 @@ import { balanceOf } from '../../domain/balances';
 import { inBatchesOf, joinLists, sumOf } from '../../domain/lists';
 import type { Ledgers, Settings } from '../../domain/records';
 import type { BackupFiles } from '../../services/backupFiles';
-import { PAGE_SIZE } from '../storage/pages';
-import { headerLine, pageLine, type BackupPage } from './backupFormat';
-
-/** Is told how much is done, from 0 to 1. It stops the work by throwing. */
-export type OnProgress = (done: number) => void;
+import {
+  headerLine,
+  pageLine,
+  RECORDS_PER_LINE,
+  type BackupPage,
+} from './backupFormat';
+import { percentOf, type OnProgress } from './progress';
 
 export interface Snapshot {
   madeAt: string;
@@ -26,11 +28,11 @@ export async function writeBackup(
   // Ledger by ledger, so that a restored vendor's entries lie on few pages.
   const entries = joinLists(all.map(ledger => ledger.entries));
   const pages = [
-    ...inBatchesOf(PAGE_SIZE, vendors).map((records): BackupPage => ({
+    ...inBatchesOf(RECORDS_PER_LINE, vendors).map((records): BackupPage => ({
       list: 'vendors',
       records,
     })),
-    ...inBatchesOf(PAGE_SIZE, entries).map((records): BackupPage => ({
+    ...inBatchesOf(RECORDS_PER_LINE, entries).map((records): BackupPage => ({
       list: 'entries',
       records,
     })),
@@ -52,12 +54,12 @@ export async function writeBackup(
     }),
   );
   for (const [index, page] of pages.entries()) {
-    onProgress(index / pages.length);
+    onProgress(percentOf(index, pages.length));
     await append(pageLine(page));
   }
   // A phone that runs low on space can empty its cache between two appends.
   if ((await files.sizeOf(path)) !== bytesWritten) {
     throw new Error('Part of the backup was lost as it was written');
   }
-  onProgress(1);
+  onProgress(100);
 }

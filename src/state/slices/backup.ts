@@ -12,8 +12,8 @@ export const backup = createSlice({
   name: 'backup',
   initialState,
   reducers: {
-    progressed(state, { payload: done }: PayloadAction<number>) {
-      state.percentDone = Math.floor(done * 100);
+    progressed(state, { payload }: PayloadAction<number>) {
+      state.percentDone = payload;
     },
     ended: () => initialState,
   },

@@ -32,7 +32,7 @@ function hold(state: BookState, { settings, ledgers }: Book): void {
   state.ledgers = freeze(ledgers);
 }
 
-// Only thunks dispatch these, and only once storage holds the change.
+// Only thunks dispatch these.
 export const book = createSlice({
   name: 'book',
   initialState,
@@ -53,6 +53,7 @@ export const book = createSlice({
     foundUnreadable(state, { payload }: PayloadAction<BookProblem>) {
       state.status = payload;
     },
+    /** Dispatched only once storage holds the change. */
     changed(state, { payload }: PayloadAction<Change>) {
       hold(state, applyChange(current(state), payload));
     },

@@ -1,12 +1,11 @@
 import type { Change } from '../../domain/applyChange';
-import type { Book, Settings } from '../../domain/records';
+import type { Book } from '../../domain/records';
 import type { Storage } from '../../services/storage';
 import { countsOf, NO_PAGES, SETTINGS_KEY, settingsToJson } from './format';
 import { changedPages } from './pages';
 import { pagesAfter } from './placement';
 import { readStoredBook } from './readStoredBook';
-import type { Counts } from './recordGuards';
-import { startRestoring, type Restoring } from './restoring';
+import { replaceStoredBook, type IncomingBook } from './restoring';
 
 /** Knows which page holds each record. Wait for one call before the next. */
 export interface BookStorage {
@@ -14,7 +13,7 @@ export interface BookStorage {
   /** Stores a change to `book` as one atomic write of the keys that it touches. */
   write(change: Change, book: Book): Promise<void>;
   /** Replaces all that is stored. Read the book again before the next write. */
-  startRestoring(settings: Settings, counts: Counts): Promise<Restoring>;
+  restore(incoming: IncomingBook): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -42,8 +41,7 @@ export function createBookStorage(storage: Storage): BookStorage {
       stored = next;
     },
 
-    startRestoring: (settings, counts) =>
-      startRestoring(storage, settings, counts),
+    restore: incoming => replaceStoredBook(storage, incoming),
 
     async clear() {
       await storage.clear();

@@ -20,13 +20,13 @@ function withEntriesOf(
   pages: Pages<Entry>,
   ledgers: Ledgers,
 ): Pages<Entry> {
-  const countOf = (id: string): number => ledgers[id]?.entries.length ?? 0;
+  const entryCountOf = (id: string): number => ledgers[id]?.entries.length ?? 0;
   const isShared = (page: Entry[]): boolean =>
     page.length === 0 ||
-    page.some(entry => countOf(entry.vendorId) < PAGE_SIZE);
+    page.some(entry => entryCountOf(entry.vendorId) < PAGE_SIZE);
   const isItsOwn = (page: Entry[]): boolean =>
     page.every(entry => entry.vendorId === vendorId);
-  const isSmall = countOf(vendorId) + entries.length <= PAGE_SIZE;
+  const isSmall = entryCountOf(vendorId) + entries.length <= PAGE_SIZE;
   return withAdded(pages, entries, isSmall ? isShared : isItsOwn);
 }
 

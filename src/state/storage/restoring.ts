@@ -4,43 +4,38 @@ import { SETTINGS_KEY, settingsToJson } from './format';
 import { pageKey, PAGES_PER_CALL, type ListName } from './pages';
 import type { Counts } from './recordGuards';
 
-export interface Restoring {
-  addPage(list: ListName, records: Vendor[] | Entry[]): Promise<void>;
-  /** Writes the pages that still wait for a full batch. */
-  flush(): Promise<void>;
+/** A book that is read a part at a time. Each part is small enough for a page. */
+export interface IncomingBook {
+  header: Counts & { settings: Settings };
+  nextPage: () => Promise<{
+    list: ListName;
+    records: Vendor[] | Entry[];
+  } | null>;
 }
 
 /** The counts go first, so the book does not open until its last page is stored. */
-export async function startRestoring(
+export async function replaceStoredBook(
   storage: Storage,
-  settings: Settings,
-  counts: Counts,
-): Promise<Restoring> {
+  { header, nextPage }: IncomingBook,
+): Promise<void> {
   await storage.clear();
   await storage.setMany({
-    [SETTINGS_KEY]: settingsToJson(settings, counts),
+    [SETTINGS_KEY]: settingsToJson(header.settings, header),
     vendors: '[]',
     entries: '[]',
   });
 
   const pagesAdded: Record<ListName, number> = { vendors: 0, entries: 0 };
-  let batch: Record<string, string> = {};
-
-  async function flush(): Promise<void> {
-    if (Object.keys(batch).length > 0) {
-      await storage.setMany(batch);
-      batch = {};
+  let page = await nextPage();
+  while (page) {
+    const batch: Record<string, string> = {};
+    while (page && Object.keys(batch).length < PAGES_PER_CALL) {
+      batch[pageKey(page.list, pagesAdded[page.list])] = JSON.stringify(
+        page.records,
+      );
+      pagesAdded[page.list] += 1;
+      page = await nextPage();
     }
+    await storage.setMany(batch);
   }
-
-  return {
-    async addPage(list, records) {
-      batch[pageKey(list, pagesAdded[list])] = JSON.stringify(records);
-      pagesAdded[list] += 1;
-      if (Object.keys(batch).length === PAGES_PER_CALL) {
-        await flush();
-      }
-    },
-    flush,
-  };
 }

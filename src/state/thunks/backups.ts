@@ -2,11 +2,8 @@ import { fileNameOf } from '../../documents/fileName';
 import { notingBackup } from '../../domain/changes';
 import { currentDay } from '../../domain/days';
 import { BACKUP_EXTENSION } from '../backup/backupFormat';
-import {
-  writeBackup,
-  type OnProgress,
-  type Snapshot,
-} from '../backup/writeBackup';
+import type { OnProgress } from '../backup/progress';
+import { writeBackup, type Snapshot } from '../backup/writeBackup';
 import { selectIsBookUsable } from '../selectors/book';
 import { backup } from '../slices/backup';
 import type { RootState, Thunk } from '../store';
@@ -41,11 +38,11 @@ export function writeSnapshot(
     const isStopped = (): boolean => getState().book.isBeingDeleted;
     const path = await backupFiles.newPath(kind);
     try {
-      await writeBackup(backupFiles, path, snapshot, done => {
+      await writeBackup(backupFiles, path, snapshot, percentDone => {
         if (isStopped()) {
           throw new Error('All data is being deleted');
         }
-        onProgress?.(done);
+        onProgress?.(percentDone);
       });
       return path;
     } catch (error) {
@@ -74,8 +71,8 @@ export function makeBackup(): Thunk<MadeBackup | null> {
       currentDay(),
       BACKUP_EXTENSION,
     );
-    const showProgress: OnProgress = done =>
-      dispatch(backup.actions.progressed(done));
+    const showProgress: OnProgress = percentDone =>
+      dispatch(backup.actions.progressed(percentDone));
 
     showProgress(0);
     return fileQueue(async () => {

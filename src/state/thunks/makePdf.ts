@@ -1,4 +1,4 @@
-import type { PrintJob } from '../../documents/printJob';
+import type { PrintJob } from '../../documents/pagedDocument';
 import type { SheetPurpose } from '../../services/sharer';
 import { selectIsBookUsable } from '../selectors/book';
 import type { Thunk } from '../store';

@@ -1,6 +1,6 @@
 import { checkBackup, type CheckedBackup } from '../backup/checkBackup';
+import type { OnProgress } from '../backup/progress';
 import { checkStart, openBackup } from '../backup/readBackup';
-import type { OnProgress } from '../backup/writeBackup';
 import { selectEntryCount, selectVendorCount } from '../selectors/book';
 import { book } from '../slices/book';
 import { changeAsked } from '../slices/undo';
@@ -65,16 +65,13 @@ export function checkPickedFile(
 
 function copyIntoStorage(path: string, onProgress: OnProgress): Thunk {
   return async (_dispatch, _getState, { backupFiles, bookStorage }) => {
-    const { header, nextPage } = await openBackup(
-      backupFiles,
-      path,
-      onProgress,
-    );
-    const restoring = await bookStorage.startRestoring(header.settings, header);
-    for (let page = await nextPage(); page; page = await nextPage()) {
-      await restoring.addPage(page.list, page.records);
+    try {
+      await bookStorage.restore(
+        await openBackup(backupFiles, path, onProgress),
+      );
+    } catch {
+      // A write can be stored and still reject, so what opens afterwards decides.
     }
-    await restoring.flush();
   };
 }
 
@@ -103,9 +100,7 @@ export function restoreBackup(
       const found = await dispatch(readStoredNow());
       if (mayReplace(found)) {
         dispatch(book.actions.doubted());
-        await Promise.allSettled([
-          dispatch(copyIntoStorage(backup.path, onProgress)),
-        ]);
+        await dispatch(copyIntoStorage(backup.path, onProgress));
       }
       return found;
     });

@@ -1,8 +1,8 @@
 import { currentDay, dayOf } from '../../domain/days';
 import { showError } from '../../services/toasts';
 import { checkBackup, type CheckedBackup } from '../backup/checkBackup';
+import type { OnProgress } from '../backup/progress';
 import { openBackup } from '../backup/readBackup';
-import type { OnProgress } from '../backup/writeBackup';
 import type { Thunk } from '../store';
 import { snapshotOf, writeSnapshot } from './backups';
 

@@ -11,7 +11,7 @@ import {
   NO_FILTER,
 } from '../../../domain/ledgerFilter';
 import type { Ledger } from '../../../domain/records';
-import { nameEntry } from '../../../domain/wording';
+import { describeSaved } from '../../../domain/wording';
 import { showSuccess, showWithUndo } from '../../../services/toasts';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectCanUndo } from '../../../state/selectors/book';
@@ -64,9 +64,7 @@ export function EntryList({ ledger, listing }: EntryListProps): ReactNode {
     const entry = findEntry(ledger, entryId);
     if (entry && !rows.some(row => row.entry === entry)) {
       const show = canUndo ? showWithUndo : showSuccess;
-      show(
-        `Saved the ${nameEntry(entry, money)}. Your filter or search hides it`,
-      );
+      show(`${describeSaved(entry, money)}. Your filter or search hides it`);
     }
     bringIntoView(entryId);
   }

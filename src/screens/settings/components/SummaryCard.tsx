@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import type { PrintJob } from '../../../documents/pagedDocument';
 import type { PageSetup } from '../../../documents/paper';
-import type { PrintJob } from '../../../documents/printJob';
 import { summaryDocument } from '../../../documents/summaryDocument';
 import { currentDay } from '../../../domain/days';
 import { buildSummary } from '../../../domain/summary';

@@ -1,4 +1,0 @@
-export interface PrintJob {
-  html: string;
-  fileName: string;
-}
