@@ -139,3 +139,20 @@ test.each([
 ])('%s finds the phone %s: %s', (query, phone, isFound) => {
   expect(findsVendor(query, { phone })).toBe(isFound);
 });
+
+test('after a change, the notes of other ledgers are not read again', () => {
+  const readNote = jest.fn(() => 'Rice');
+  const metro = {
+    vendor: aVendor(),
+    entries: [Object.defineProperty(aPurchase(100), 'note', { get: readNote })],
+  };
+  searchBook({ metro }, 'rice', rupees);
+
+  searchBook(
+    { metro, gupta: { vendor: aVendor({ id: 'gupta' }), entries: [] } },
+    'oil',
+    rupees,
+  );
+
+  expect(readNote).toHaveBeenCalledTimes(1);
+});

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { fakePhone } from '../fakes/fakePhone';
+import { pickFile } from '../support/backups';
 import { springLedger, storedBook } from '../support/builders';
 import {
   control,
+  deleteAllData,
   doubleTap,
   fill,
   launch,
   launchWith,
   restart,
+  setUpBusiness,
   tap,
   wait,
 } from '../support/user';
@@ -17,6 +20,16 @@ async function openSettings() {
   await tap('Settings');
   return phone;
 }
+
+test.each([
+  /Keep it off this phone/,
+  /Anyone who has the file can read it/,
+  /It is not a backup/,
+])('Settings says %s', async sentence => {
+  await openSettings();
+
+  expect(screen.getByText(sentence)).toBeVisible();
+});
 
 describe('"Send a backup"', () => {
   test('opens the sheet once, on a file named for the business and the day', async () => {
@@ -37,6 +50,30 @@ describe('"Send a backup"', () => {
     await tap('Settings');
 
     expect(screen.getByText('Last made on 7 Jan 2027, 10:00 am')).toBeVisible();
+  });
+
+  test('is the last backup of a book that is restored from it', async () => {
+    const { files, sharer } = await openSettings();
+    await tap('Send a backup');
+    screen.unmount();
+
+    await pickFile(await launch(), files.get(sharer.sheets[0].path));
+    await tap('Restore', 'Settings');
+
+    expect(screen.getByText('Last made on 7 Jan 2027, 10:00 am')).toBeVisible();
+  });
+
+  test("does not count for the next owner's book if its sheet answers late", async () => {
+    const { sharer } = await openSettings();
+    const answer = sharer.nextSheet.hold();
+    await tap('Send a backup', 'Back');
+    await deleteAllData();
+    await setUpBusiness('New Owner');
+
+    answer();
+    await tap('Settings');
+
+    expect(screen.getByText('No backup made yet')).toBeVisible();
   });
 
   test('shows its progress', async () => {

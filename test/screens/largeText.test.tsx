@@ -5,6 +5,7 @@ import {
   addEntry,
   balance,
   control,
+  fill,
   launchWith,
   ledgerTotals,
   openLedger,
@@ -68,5 +69,16 @@ test("the ledger's balance may shrink beside its shortcut", async () => {
   expect(within(balance()).getByText('₹12,50,000.00')).toHaveProp(
     'adjustsFontSizeToFit',
     true,
+  );
+});
+
+test('a repeated entry is still pointed out', async () => {
+  await openLedger({ entries: [aPurchase(5_00, '2027-01-07')] });
+  await tap('+ Purchase');
+
+  await fill('Amount', '5');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^There is already a ₹5.00 purchase/,
   );
 });

@@ -128,6 +128,17 @@ test('the last good copy stays when a new one cannot be finished', async () => {
   expect(offeredCopy()).toBe('Restore the copy from 7 Jan 2027, 10:00 am');
 });
 
+test('a copy that cannot be made is told', async () => {
+  const phone = fakePhone(storedBook([springLedger()]));
+  phone.backupFiles.nextAppend.fail();
+
+  await launch(phone);
+
+  expect(
+    screen.getByText(/^Could not make today's safety copy/),
+  ).toBeOnTheScreen();
+});
+
 test("a restore replaces the same day's copy at once", async () => {
   const phone = await launchWith(springLedger());
   await damageAndRestart(phone);

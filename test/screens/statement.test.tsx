@@ -120,3 +120,13 @@ test('"Custom" starts from the range last used for another vendor', async () => 
 
   expect(screen.getByText('1 Apr 2025 to 31 Mar 2026')).toBeVisible();
 });
+
+test('"Custom" does not start from a range that ran backwards', async () => {
+  await openStatement();
+  await tap('Custom');
+  await pickDay('To', '2026-03-31');
+
+  await tap('All', 'Custom');
+
+  expect(screen.getByText('1 Jan 2027 to 7 Jan 2027')).toBeVisible();
+});

@@ -7,6 +7,7 @@ import {
   deleteVendor,
   editEntry,
   saveVendor,
+  undoLastChange,
 } from '../../src/state/thunks/changes';
 import { fakePhone } from '../fakes/fakePhone';
 import {
@@ -18,13 +19,19 @@ import {
 } from '../support/builders';
 import { openStore } from '../support/openStore';
 
-// Both lists start two short of a full page, so that changes spill onto a second.
+// The vendors, and one vendor's entries, start two short of a full page.
+const ENTRY_COUNTS = { v0: 20, v245: 20, v246: 20, v247: 248 };
 const STARTING_LEDGERS = Array.from({ length: 248 }, (_, number) => ({
   vendor: aVendor({ id: `v${number}` }),
-  entries: manyPurchases([0, 245, 246, 247].includes(number) ? 62 : 0, {
+  entries: manyPurchases(ENTRY_COUNTS[`v${number}`] ?? 0, {
     vendorId: `v${number}`,
   }),
 }));
+
+const undone = change => async dispatch => {
+  await dispatch(change);
+  await dispatch(undoLastChange());
+};
 
 /** Each action gives its thunk, and the records that it writes on paper or strikes out. */
 const ACTIONS = {
@@ -50,6 +57,12 @@ const ACTIONS = {
   moveEntry({ entry, vendor }) {
     const moved = { ...entry, vendorId: vendor.id };
     return { thunk: editEntry(moved), written: [moved] };
+  },
+  deleteVendorAndUndo({ vendor }) {
+    return { thunk: undone(deleteVendor(vendor.id)) };
+  },
+  moveEntryAndUndo({ entry, vendor }) {
+    return { thunk: undone(editEntry({ ...entry, vendorId: vendor.id })) };
   },
   deleteEntry({ entry }) {
     return { thunk: deleteEntry(entry), struckOut: [entry] };

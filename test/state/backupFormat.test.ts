@@ -71,7 +71,21 @@ test('a file that loses its start while it is written is a failure', async () =>
 });
 
 test('an endless line is refused without being read to its end', async () => {
-  await expect(check(BACKUP_V1 + 'x'.repeat(3_000_000))).rejects.toMatchObject({
+  const { files, backupFiles } = createFakeFiles();
+  files.set('/backup', BACKUP_V1 + 'x'.repeat(30_000_000));
+  const progress = [];
+
+  await Promise.allSettled([
+    checkBackup(backupFiles, '/backup', percent => progress.push(percent)),
+  ]);
+
+  expect(progress.at(-1)).toBeLessThan(10);
+});
+
+test('a line of over 250 records is damage', async () => {
+  const line = JSON.stringify({ list: 'entries', records: manyPurchases(251) });
+
+  await expect(check(BACKUP_V1 + line)).rejects.toMatchObject({
     problem: 'damaged',
   });
 });

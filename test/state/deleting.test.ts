@@ -1,3 +1,4 @@
+import { makeBackup } from '../../src/state/thunks/backups';
 import { addEntries, saveSettings } from '../../src/state/thunks/changes';
 import { deleteAllData } from '../../src/state/thunks/deleteAllData';
 import { makePdf } from '../../src/state/thunks/makePdf';
@@ -38,6 +39,17 @@ test('a PDF that was under way is neither kept nor offered', async () => {
 
   expect(outcome).toBe('bookDeleted');
   expect(files.size).toBe(0);
+});
+
+test('a backup that was under way is stopped, and not offered', async () => {
+  const { dispatch, backupFiles } = await openBook();
+  const finishPage = backupFiles.nextAppend.hold();
+
+  const work = [dispatch(makeBackup()), dispatch(deleteAllData())];
+  finishPage();
+  const [made] = await Promise.all(work);
+
+  expect(made).toBeNull();
 });
 
 test('work that starts while deleting leaves nothing', async () => {
