@@ -11,7 +11,8 @@ function asDrawn(page, part) {
   return page
     .getByText(part)
     .last()
-    .evaluate(({ firstChild: text, ownerDocument }) => {
+    .evaluate(({ firstChild: text, ownerDocument, style }) => {
+      style.whiteSpace = 'nowrap';
       const range = ownerDocument.createRange();
       const boxes = text.data.split('').map((character, index) => {
         range.setStart(text, index);
