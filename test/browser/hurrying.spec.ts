@@ -103,7 +103,7 @@ test("a statement's period changed quickly ends on the last one chosen", async (
     'Last month',
     'All',
   ]) {
-    await choice(page, name).click({ force: true });
+    await choice(page, name).check({ force: true });
   }
 
   await expect(page.getByText('INV-110').last()).toBeInViewport();

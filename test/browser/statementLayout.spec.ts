@@ -48,7 +48,7 @@ for (const chosen of ['All', 'This month']) {
   }) => {
     await openStatement(page, []);
 
-    await choice(page, chosen).click();
+    await choice(page, chosen).check();
 
     const { y } = await choice(page, 'All').boundingBox();
     expect(await choice(page, 'Custom').boundingBox()).toMatchObject({ y });

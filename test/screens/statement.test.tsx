@@ -52,7 +52,7 @@ describe('the preview', () => {
 
     await tap('Statement');
 
-    expect(control('Last month')).toBeSelected();
+    expect(control('Last month')).toBeChecked();
     expect(totals()).toEqual([
       'Total purchases ₹200.00',
       'Total payments ₹400.00',

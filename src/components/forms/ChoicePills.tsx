@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme/sizes';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { radius, space } from '../../theme/sizes';
 import { WrapRow } from '../layout/WrapRow';
 import { Pill } from '../ui/Pill';
 
@@ -30,16 +31,27 @@ export function ChoicePills<Value extends string>({
       {choices.map(choice => {
         const isChosen = choice.value === value;
         return (
-          <Pill
+          <TouchableRipple
             key={choice.value}
-            accessibilityRole="radio"
-            selected={isChosen}
-            compact={compact}
+            role="radio"
+            aria-label={choice.label}
+            aria-checked={isChosen}
             disabled={disabled}
-            label={choice.label}
-            muted={!isChosen}
             onPress={() => onChange(choice.value)}
-          />
+            style={styles.radio}
+          >
+            {/* A Chip cannot say that it is checked, so here it is only drawn. */}
+            <View aria-hidden style={styles.picture}>
+              <Pill
+                accessibilityRole="none"
+                label={choice.label}
+                selected={isChosen}
+                muted={!isChosen}
+                compact={compact}
+                disabled={disabled}
+              />
+            </View>
+          </TouchableRipple>
         );
       })}
     </WrapRow>
@@ -47,5 +59,7 @@ export function ChoicePills<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  radio: { maxWidth: '100%', borderRadius: radius.tile, overflow: 'hidden' },
+  picture: { pointerEvents: 'none' },
   compact: { columnGap: space.xs },
 });
