@@ -10,6 +10,7 @@ interface BalanceFigureProps {
   balanceMinor: number;
   variant: SizedVariant;
   besideWidth: number;
+  isOneLine?: boolean;
 }
 
 /** "You owe" and the amount as two texts, for the parent to lay out, or "Settled" alone. */
@@ -17,6 +18,7 @@ export function BalanceFigure({
   balanceMinor,
   variant,
   besideWidth,
+  isOneLine,
 }: BalanceFigureProps): ReactNode {
   const money = useMoney();
   const tone = balanceTone(balanceMinor);
@@ -25,10 +27,11 @@ export function BalanceFigure({
     <>
       <AppText variant={isSettled ? variant : 'small'} tone={tone}>
         {balanceLabel(balanceMinor)}
+        {isOneLine && ' '}
       </AppText>
       {!isSettled && (
         <AmountText besideWidth={besideWidth} variant={variant} tone={tone}>
-          {` ${money.withSymbol(balanceMinor)}`}
+          {money.withSymbol(balanceMinor)}
         </AmountText>
       )}
     </>

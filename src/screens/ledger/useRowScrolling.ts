@@ -37,9 +37,15 @@ export function useRowScrolling(rows: LedgerRow[]): RowScrolling {
   function bringIntoView(entryId: string): void {
     const index = indexOfEntry(rows, entryId);
     if (
-      index !== undefined &&
-      index !== indexOfEntry(rowsWhenLeft.current, entryId)
+      index === undefined ||
+      index === indexOfEntry(rowsWhenLeft.current, entryId)
     ) {
+      return;
+    }
+    // scrollToIndex stops short of the list's padding, which leaves the last row under a toast.
+    if (index > 0 && index === rows.length - 1) {
+      list.current?.scrollToEnd({ animated: false });
+    } else {
       list.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
   }

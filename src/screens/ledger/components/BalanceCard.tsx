@@ -53,6 +53,7 @@ export function BalanceCard({
           <BalanceFigure
             balanceMinor={balanceMinor}
             variant="title"
+            isOneLine
             besideWidth={isCramped ? 0 : SHORTCUT_WIDTH * fontScale}
           />
         </WrapRow>

@@ -15,7 +15,7 @@ import { describeSaved } from '../../../domain/wording';
 import { showSuccess, showWithUndo } from '../../../services/toasts';
 import { useMoney, useStoreSelector } from '../../../state/hooks';
 import { selectCanUndo } from '../../../state/selectors/book';
-import { space } from '../../../theme/sizes';
+import { space, TOUCH_TARGET } from '../../../theme/sizes';
 import type { Listing } from '../useListing';
 import { useMark } from '../useMark';
 import { useRowScrolling } from '../useRowScrolling';
@@ -102,5 +102,10 @@ export function EntryList({ ledger, listing }: EntryListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg, paddingTop: space.md },
+  // The last row can be scrolled clear of a toast.
+  content: {
+    padding: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.lg + TOUCH_TARGET,
+  },
 });

@@ -19,7 +19,7 @@ interface WhatItHoldsProps {
 
 const BACKUP_WORDS = {
   name: 'Backup',
-  caution: 'A backup holds nothing that was recorded later.',
+  caution: 'A backup holds nothing that was recorded after it was made.',
 };
 const COPY_WORDS = {
   name: 'Copy',
