@@ -26,5 +26,12 @@ if (wantsSample && (await services.storage.getAllKeys()).length === 0) {
   await writeSampleBook(store);
 }
 
+// On a phone, tapping a button does not take the focus from a field.
+addEventListener('mousedown', event => {
+  if (event.target instanceof Element && event.target.closest('button')) {
+    event.preventDefault();
+  }
+});
+
 const phone = document.body.appendChild(document.createElement('main'));
 createRoot(phone).render(<App services={services} store={store} />);

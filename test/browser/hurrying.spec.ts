@@ -108,3 +108,20 @@ test("a statement's period changed quickly ends on the last one chosen", async (
 
   await expect(page.getByText('INV-110').last()).toBeInViewport();
 });
+
+test('a stack of bills typed without a pause loses no digit', async ({
+  page,
+}) => {
+  await openLedger(page, {});
+  await button(page, '+ Purchase').click();
+  await field(page, 'Amount').focus();
+  await slowDown(page);
+
+  for (const amount of ['1234', '2345', '3456']) {
+    await page.keyboard.type(amount, { delay: 70 });
+    await button(page, 'Save and add another').click();
+  }
+  await button(page, 'Save').click();
+
+  await expect(field(page, 'Purchases ₹7,035.00')).toBeVisible();
+});
