@@ -30,13 +30,17 @@ function bytesOf(blob: Blob): Promise<string> {
 /** The safety copy has a database of its own, so it outlives the book's. */
 export function createBrowserBackupFiles(database: string): BackupFiles {
   const store = createStore(database, 'keyval');
-  const fileAt = async (path: string): Promise<Blob> =>
-    (await get<Blob>(path, store)) ?? workingFile(path);
+
+  async function fileAt(path: string): Promise<Blob> {
+    const copy =
+      path === SAFETY_COPY ? await get<Blob>(path, store) : undefined;
+    return copy ?? workingFile(path);
+  }
 
   return {
     newPath: async () => addWorkingFile(new Blob()),
     async append(path, text) {
-      workingFiles.set(path, new Blob([await fileAt(path), text]));
+      workingFiles.get(path)?.push(text);
     },
     read: async (path, position, length) =>
       bytesOf((await fileAt(path)).slice(position, position + length)),

@@ -3,21 +3,21 @@ import { CHROMIUM_PAGE } from '../../src/documents/paper';
 import type { PdfRenderer } from '../../src/services/pdfRenderer';
 import type { Sharer } from '../../src/services/sharer';
 
-/** The app's working files by their paths. They last until the page is closed. */
-export const workingFiles = new Map<string, Blob>();
+/** The app's working files by their paths, each in its parts. They last until the page is closed. */
+export const workingFiles = new Map<string, BlobPart[]>();
 
 export function addWorkingFile(file: Blob): string {
   const path = uuid();
-  workingFiles.set(path, file);
+  workingFiles.set(path, [file]);
   return path;
 }
 
 export function workingFile(path: string): Blob {
-  const file = workingFiles.get(path);
-  if (!file) {
+  const parts = workingFiles.get(path);
+  if (!parts) {
     throw new Error(`There is no file at ${path}`);
   }
-  return file;
+  return new Blob(parts);
 }
 
 export const browserPdfRenderer: PdfRenderer = {
@@ -43,7 +43,7 @@ export const browserSharer: Sharer = {
   publicFolderName: () => null,
   async stage(path, fileName) {
     const stagedPath = `${path}/${fileName}`;
-    workingFiles.set(stagedPath, workingFile(path));
+    workingFiles.set(stagedPath, [workingFile(path)]);
     workingFiles.delete(path);
     return stagedPath;
   },
