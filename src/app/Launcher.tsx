@@ -1,14 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { useKeepSafetyCopy } from '../hooks/useKeepSafetyCopy';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { showError } from '../services/toasts';
 import { useStoreDispatch, useStoreSelector } from '../state/hooks';
 import { openBook, tidyFiles } from '../state/thunks/launch';
-import { keepSafetyCopy } from '../state/thunks/safetyCopy';
 
 /** Does the work of a launch, and shows the app's mark until the book is read. */
 export function Launcher({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useStoreDispatch();
+  const keepCopy = useKeepSafetyCopy();
   const status = useStoreSelector(state => state.book.status);
 
   useEffect(() => {
@@ -24,14 +25,14 @@ export function Launcher({ children }: { children: ReactNode }): ReactNode {
     if (status !== 'open') {
       return;
     }
-    dispatch(keepSafetyCopy('daily'));
+    keepCopy('daily');
     const listener = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        dispatch(keepSafetyCopy('daily'));
+        keepCopy('daily');
       }
     });
     return () => listener.remove();
-  }, [dispatch, status]);
+  }, [keepCopy, status]);
 
   return status === 'unopened' || status === 'opening' ? (
     <LaunchScreen />

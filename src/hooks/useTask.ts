@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { ErrorWithAdvice, showError } from '../services/toasts';
+import { showError } from '../services/toasts';
+import { ErrorWithAdvice } from '../state/thunks/changeBook';
 
 interface Task {
   isBusy: boolean;

@@ -24,6 +24,3 @@ export function showError(message: string): void {
 export function showWithUndo(message: string): void {
   show('undoable', message, `${message}. Undo is at the bottom of the screen.`);
 }
-
-/** A failure that has advice for the user, as its message. */
-export class ErrorWithAdvice extends Error {}

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useKeepSafetyCopy } from '../../hooks/useKeepSafetyCopy';
 import { useTask } from '../../hooks/useTask';
 import type { RouteParams } from '../../navigation/routeParams';
 import { showSuccess } from '../../services/toasts';
@@ -31,6 +32,7 @@ interface Restore {
 
 export function useRestore(source: RouteParams['Restore']): Restore {
   const dispatch = useStoreDispatch();
+  const keepCopy = useKeepSafetyCopy();
   const task = useTask(
     'Could not restore. Free some space on the phone, and try again',
   );
@@ -59,6 +61,7 @@ export function useRestore(source: RouteParams['Restore']): Restore {
     setPercentDone(0);
     const outcome = await dispatch(restoreBackup(backup, setPercentDone));
     if (outcome === 'restored') {
+      keepCopy('now');
       showSuccess('Your book is restored');
     } else {
       setFinding({ backup, stored: outcome });

@@ -1,12 +1,14 @@
 import { holdsChange, type Change } from '../../domain/applyChange';
 import { undoing } from '../../domain/changes';
 import { isBlank, type Book } from '../../domain/records';
-import { ErrorWithAdvice } from '../../services/toasts';
 import { selectIsBookUsable } from '../selectors/book';
 import { book } from '../slices/book';
 import { changeAsked, undo } from '../slices/undo';
 import { UnreadableBookError } from '../storage/format';
 import type { Thunk } from '../store';
+
+/** A failure that has advice for the user, as its message. */
+export class ErrorWithAdvice extends Error {}
 
 /**
  * A write can be stored and still reject, so after one, storage has the last word.

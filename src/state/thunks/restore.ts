@@ -7,7 +7,6 @@ import { changeAsked } from '../slices/undo';
 import { bookProblemOf } from '../storage/format';
 import type { RootState, Thunk } from '../store';
 import { openBook } from './launch';
-import { keepSafetyCopy } from './safetyCopy';
 
 /** What a restore would replace. */
 export type StoredNow =
@@ -112,7 +111,6 @@ export function restoreBackup(
     if (!isRestored(getState(), backup)) {
       throw new Error('The backup was not stored whole');
     }
-    dispatch(keepSafetyCopy('now'));
     return 'restored';
   };
 }

@@ -1,5 +1,4 @@
 import { currentDay, dayOf } from '../../domain/days';
-import { showError } from '../../services/toasts';
 import { checkBackup, type CheckedBackup } from '../backup/checkBackup';
 import type { OnProgress } from '../backup/progress';
 import { openBackup } from '../backup/readBackup';
@@ -46,7 +45,7 @@ function writeSafetyCopy(): Thunk {
   };
 }
 
-/** Copies a book that is set up and opened whole. Nothing waits for it, so it tells of a failure itself. */
+/** Copies a book that is set up and opened whole. */
 export function keepSafetyCopy(when: 'daily' | 'now'): Thunk {
   return (dispatch, _getState, { copyQueue }) =>
     copyQueue(async () => {
@@ -55,7 +54,5 @@ export function keepSafetyCopy(when: 'daily' | 'now'): Thunk {
       if (when === 'now' || !isFromToday) {
         await dispatch(writeSafetyCopy());
       }
-    }).catch(() =>
-      showError("Could not make today's safety copy. Is the phone full?"),
-    );
+    });
 }
