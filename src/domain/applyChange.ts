@@ -1,3 +1,4 @@
+import { insertInOrder } from './entryOrder';
 import type { Book, Entry, Ledger, Ledgers, Settings, Vendor } from './records';
 
 /**
@@ -41,21 +42,23 @@ export function outgoingEntries(ledgers: Ledgers, change: Change): Entry[] {
   );
 }
 
-export function entriesAfter(
+export function ledgerAfter(
   { vendor, entries }: Ledger,
   change: Change,
-): Entry[] {
+): Ledger {
   const outgoing = new Set(outgoingEntryIds(change));
-  return entries
-    .filter(entry => !outgoing.has(entry.id))
-    .concat(change.putEntries.filter(entry => entry.vendorId === vendor.id));
+  const after = entries.filter(entry => !outgoing.has(entry.id));
+  change.putEntries
+    .filter(entry => entry.vendorId === vendor.id)
+    .forEach(entry => insertInOrder(after, entry));
+  return { vendor, entries: after };
 }
 
 export function applyChange(book: Book, change: Change): Book {
   const ledgers = { ...book.ledgers };
   for (const vendor of change.putVendors) {
-    const before = ledgers[vendor.id] ?? { vendor, entries: [] };
-    ledgers[vendor.id] = { vendor, entries: entriesAfter(before, change) };
+    const entries = ledgers[vendor.id]?.entries ?? [];
+    ledgers[vendor.id] = ledgerAfter({ vendor, entries }, change);
   }
   for (const vendorId of change.removeVendorIds) {
     delete ledgers[vendorId];

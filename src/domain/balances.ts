@@ -1,4 +1,3 @@
-import { oldestFirst } from './entryOrder';
 import type { Entry, EntryType, Ledger } from './records';
 
 /** An entry with the vendor's balance just after it. */
@@ -38,7 +37,7 @@ export function totalsOf(entries: Entry[]): Totals {
 /** Every row of a ledger, oldest first. */
 export function rowsOf({ vendor, entries }: Ledger): LedgerRow[] {
   let runningBalanceMinor = vendor.openingBalanceMinor;
-  return oldestFirst(entries).map(entry => {
+  return entries.map(entry => {
     runningBalanceMinor = balanceAfter(runningBalanceMinor, entry);
     return { entry, runningBalanceMinor };
   });

@@ -1,7 +1,7 @@
 // Each thing that a user can do to the book, as a Change.
 import {
-  entriesAfter,
   idsOf,
+  ledgerAfter,
   NO_CHANGE,
   outgoingEntries,
   touchedLedgers,
@@ -61,7 +61,7 @@ function touching(ledgers: Ledger[], change: Change, now: Date): Change {
   const putVendors = [...new Set(ledgers)].map(ledger => ({
     ...ledger.vendor,
     updatedAt: now.toISOString(),
-    lastEntryAt: lastDayOf(entriesAfter(ledger, change)),
+    lastEntryAt: lastDayOf(ledgerAfter(ledger, change)),
   }));
   return { ...change, putVendors };
 }

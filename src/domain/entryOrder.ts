@@ -1,5 +1,5 @@
-import { groupBy, joinLists } from './lists';
-import type { Day, Entry } from './records';
+import { groupBy } from './lists';
+import type { Day, Entry, Ledger } from './records';
 import { compareAsText } from './text';
 
 /** What decides where an entry stands in its ledger. */
@@ -7,49 +7,63 @@ type Place = Pick<Entry, 'id' | 'date' | 'createdAt'>;
 
 // An entry moved in from another ledger can share its instant with one here.
 function byOrderEntered(a: Place, b: Place): number {
-  if (a.createdAt < b.createdAt) {
-    return -1;
-  }
-  return a.createdAt > b.createdAt ? 1 : compareAsText(a.id, b.id);
+  return compareAsText(a.createdAt, b.createdAt) || compareAsText(a.id, b.id);
 }
 
+/** By date, and within a day in the order entered. */
 export function comesBefore(a: Place, b: Place): boolean {
-  return (compareAsText(a.date, b.date) || byOrderEntered(a, b)) < 0;
+  return a.date < b.date || (a.date === b.date && byOrderEntered(a, b) < 0);
 }
 
-/**
- * By date, and within a day in the order entered. Sorting each day apart takes
- * far fewer comparisons than sorting a whole book at once.
- */
-export function oldestFirst(entries: Entry[]): Entry[] {
-  const days = groupBy(entries, entry => entry.date);
-  days.forEach(sameDay => sameDay.length > 1 && sameDay.sort(byOrderEntered));
-  return joinLists([...days.keys()].sort().map(day => days.get(day) ?? []));
+/** A search by halves, which first narrows in from the end, as a late entry is seldom very late. */
+function placeFor(entry: Entry, oldestFirst: Entry[]): number {
+  let high = oldestFirst.length;
+  let reach = 2;
+  while (reach < high && comesBefore(entry, oldestFirst[high - reach])) {
+    reach *= 2;
+  }
+  let low = Math.max(high - reach, 0);
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (comesBefore(oldestFirst[middle], entry)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
 }
 
-/** Newest first, as many whole days as it takes to have `count` entries. */
+/** Changes the list. */
+export function insertInOrder(oldestFirst: Entry[], entry: Entry): void {
+  const count = oldestFirst.length;
+  if (count === 0 || oldestFirst[count - 1].date < entry.date) {
+    oldestFirst.push(entry);
+  } else {
+    oldestFirst.splice(placeFor(entry, oldestFirst), 0, entry);
+  }
+}
+
+/** Newest first, as many whole days as it takes to have `count` entries. The rest are never sorted. */
 export function newestOf(entries: Entry[], count: number): Entry[] {
   const days = groupBy(entries, entry => entry.date);
-  const newestDays: Entry[][] = [];
-  let taken = 0;
+  const newest: Entry[] = [];
   for (const day of [...days.keys()].sort().reverse()) {
-    if (taken >= count) {
+    if (newest.length >= count) {
       break;
     }
     const sameDay = days.get(day) ?? [];
-    newestDays.push(sameDay);
-    taken += sameDay.length;
+    sameDay
+      .sort((a, b) => byOrderEntered(b, a))
+      .forEach(entry => newest.push(entry));
   }
-  return oldestFirst(joinLists(newestDays)).reverse();
+  return newest;
 }
 
-/** The latest of the entries' dates, or null if there are none. */
-export function lastDayOf(entries: Entry[]): Day | null {
-  return (
-    entries.reduce((last, { date }) => (date > last ? date : last), '') || null
-  );
+export function lastDayOf({ entries }: Ledger): Day | null {
+  return entries.at(-1)?.date ?? null;
 }
 
-export function latestPurchaseOf(entries: Entry[]): Entry | undefined {
-  return oldestFirst(entries.filter(entry => entry.type === 'purchase')).at(-1);
+export function latestPurchaseOf({ entries }: Ledger): Entry | undefined {
+  return entries.filter(entry => entry.type === 'purchase').at(-1);
 }

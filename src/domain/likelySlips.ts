@@ -1,6 +1,5 @@
 import moment from 'moment';
 import { dayOf, noonOf } from './days';
-import { oldestFirst } from './entryOrder';
 import { foldName } from './folding';
 import type { Day, Entry, EntryDraft, Ledger } from './records';
 
@@ -14,13 +13,12 @@ export function findRepeatedBill(
   if (wanted === '') {
     return undefined;
   }
-  const bills = entries.filter(
+  return entries.find(
     entry =>
       entry.type === 'purchase' &&
       entry.id !== entryId &&
       foldName(entry.reference ?? '') === wanted,
   );
-  return oldestFirst(bills)[0];
 }
 
 /** Whether another entry has this one's type, amount and date. */

@@ -36,7 +36,7 @@ export interface Entry {
   updatedAt: string;
 }
 
-/** A vendor and its entries, which are in no particular order. */
+/** A vendor and its entries, oldest first. */
 export interface Ledger {
   vendor: Vendor;
   entries: Entry[];

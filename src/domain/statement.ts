@@ -33,7 +33,7 @@ interface StatementSource {
 export const NO_TRANSACTIONS = 'No transactions in this period';
 
 function asOfDay({ ledger, period, today }: StatementSource): Day {
-  const lastEntryDay = lastDayOf(ledger.entries) ?? today;
+  const lastEntryDay = lastDayOf(ledger) ?? today;
   const lastKnownDay = lastEntryDay > today ? lastEntryDay : today;
   if (period && period.from > lastKnownDay) {
     return period.from;

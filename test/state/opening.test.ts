@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { saveSettings, saveVendor } from '../../src/state/thunks/changes';
 import { fakePhone } from '../fakes/fakePhone';
 import {
@@ -184,4 +185,26 @@ test('a format 1 book of over 1,000 pages becomes format 2 with its first change
     vendorCount: 5001,
     entryCount: 300_000,
   });
+});
+
+test('entries open by date, then as entered, then by id, however they are stored', async () => {
+  const sameInstant = { createdAt: '2027-01-06T05:00:00.000Z' };
+  const inOrder = [
+    aPurchase(100, '2027-01-04', { id: 'z', ...sameInstant }),
+    aPurchase(100, '2027-01-05', { id: 'y' }),
+    aPurchase(100, '2027-01-05', { id: 'a', ...sameInstant }),
+    aPurchase(100, '2027-01-05', { id: 'b', ...sameInstant }),
+    aPurchase(100, '2027-01-06', { id: 'c' }),
+  ];
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.shuffledSubarray(inOrder, { minLength: 5 }),
+      async entries => {
+        const { book } = await openStore(fakePhone(storedBook([{ entries }])));
+
+        expect(book().ledgers.metro.entries).toEqual(inOrder);
+      },
+    ),
+  );
 });

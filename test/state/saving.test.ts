@@ -138,7 +138,7 @@ test.each(['garbled', '', '9999-12-31T23:59:59.999Z'])(
       fakePhone(storedBook([{ entries }])),
     );
 
-    await dispatch(addEntries([aPurchase(700)]));
+    await dispatch(addEntries([aPurchase(700, '2027-01-07')]));
 
     expect(book().ledgers.metro.entries[1].createdAt).toBe(
       '2027-01-07T04:30:00.000Z',

@@ -1,3 +1,4 @@
+import { insertInOrder } from '../../src/domain/entryOrder';
 import { createMoneyFormat } from '../../src/domain/money';
 import { buildStatement } from '../../src/domain/statement';
 
@@ -101,9 +102,11 @@ export function storedInFormat1(ledgers) {
 }
 
 export function aStatement({ vendor = aVendor(), entries = [] }, source = {}) {
+  const inOrder = [];
+  entries.forEach(entry => insertInOrder(inOrder, entry));
   return buildStatement({
     businessName: 'Sharma Traders',
-    ledger: { vendor, entries },
+    ledger: { vendor, entries: inOrder },
     period: null,
     today: '2027-01-07',
     ...source,

@@ -1,6 +1,6 @@
+import { insertInOrder, lastDayOf } from '../../domain/entryOrder';
 import {
   countEntries,
-  type Day,
   type Entry,
   type Ledger,
   type Ledgers,
@@ -10,8 +10,6 @@ import { UnreadableBookError, type PagesByVendor } from './format';
 import type { Counts } from './recordGuards';
 
 interface GatheredLedger extends Ledger {
-  /** The latest date among its entries so far, or '' with none. */
-  lastDay: Day;
   pageIndexes: Set<number>;
 }
 
@@ -22,7 +20,7 @@ export function startGathering(vendors: Vendor[]): Gathering {
   return new Map(
     vendors.map(vendor => [
       vendor.id,
-      { vendor, entries: [], lastDay: '', pageIndexes: new Set() },
+      { vendor, entries: [], pageIndexes: new Set() },
     ]),
   );
 }
@@ -37,11 +35,8 @@ export function gather(
     if (!ledger) {
       throw new UnreadableBookError('incomplete');
     }
-    ledger.entries.push(entry);
+    insertInOrder(ledger.entries, entry);
     ledger.pageIndexes.add(pageIndex);
-    if (entry.date > ledger.lastDay) {
-      ledger.lastDay = entry.date;
-    }
   });
 }
 
@@ -49,7 +44,7 @@ function isWhole(ledgers: GatheredLedger[], counts: Counts | null): boolean {
   // Where there are no counts, this is the only sign of a lost last page.
   if (!counts) {
     return ledgers.every(
-      ({ vendor, lastDay }) => lastDay >= (vendor.lastEntryAt ?? ''),
+      ledger => (lastDayOf(ledger) ?? '') >= (ledger.vendor.lastEntryAt ?? ''),
     );
   }
   return (
@@ -68,9 +63,12 @@ export function wholeLedgers(
     throw new UnreadableBookError('incomplete');
   }
   return Object.fromEntries(
-    gathered.map(({ vendor, entries, lastDay }) => [
+    gathered.map(({ vendor, entries }) => [
       vendor.id,
-      { vendor: { ...vendor, lastEntryAt: lastDay || null }, entries },
+      {
+        vendor: { ...vendor, lastEntryAt: lastDayOf({ vendor, entries }) },
+        entries,
+      },
     ]),
   );
 }

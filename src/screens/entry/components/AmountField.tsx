@@ -29,7 +29,7 @@ export function AmountField({ form }: { form: EntryForm }): ReactNode {
   const { lead, balanceMinor } = effectOf(drafts, around, money);
 
   const lastPurchase = useMemo(
-    () => (stored ? undefined : latestPurchaseOf(ledger.entries)),
+    () => (stored ? undefined : latestPurchaseOf(ledger)),
     [ledger, stored],
   );
 
