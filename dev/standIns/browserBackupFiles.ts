@@ -40,7 +40,9 @@ export function createBrowserBackupFiles(database: string): BackupFiles {
   return {
     newPath: async () => addWorkingFile(new Blob()),
     async append(path, text) {
-      workingFiles.get(path)?.push(text);
+      // Like a call to a phone's disk, this lets other work run.
+      const bytes = await new Blob([text]).arrayBuffer();
+      workingFiles.get(path)?.push(bytes);
     },
     read: async (path, position, length) =>
       bytesOf((await fileAt(path)).slice(position, position + length)),
