@@ -12,9 +12,13 @@ export function useListedQuery(
   entryCount: number,
 ): string | null {
   const [atLastPause, setAtLastPause] = useState<string | null>(null);
+  const waits = entryCount > SEARCHED_ON_EACH_KEY;
   useEffect(() => {
+    if (!waits) {
+      return;
+    }
     const timer = setTimeout(() => setAtLastPause(query), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [query]);
-  return entryCount <= SEARCHED_ON_EACH_KEY ? query : atLastPause;
+  }, [query, waits]);
+  return waits ? atLastPause : query;
 }

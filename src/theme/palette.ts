@@ -20,6 +20,8 @@ export interface Palette {
   toast: string;
   onToast: string;
   toastAction: string;
+  /** Laid over a card while it is pressed. */
+  pressed: string;
   backdrop: string;
 }
 
@@ -29,6 +31,7 @@ const sameInBoth = {
   onHeader: '#FFFFFF',
   onToast: '#FFFFFF',
   toastAction: '#4ADE80',
+  pressed: '#80808033',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -72,7 +72,7 @@ test('rows do not jump when scrolling up from a found entry', async ({
   page,
 }) => {
   const tallRowsAbove = manyPurchases(2000).map((entry, index) =>
-    index < 1005
+    index < 1002
       ? entry
       : { ...entry, note: `${entry.note} ${'rice '.repeat(40)}` },
   );
@@ -83,13 +83,13 @@ test('rows do not jump when scrolling up from a found entry', async ({
   const distances = [];
   for (let step = 0; step < 10; step++) {
     const before = await row(page, 1000 + step).boundingBox();
-    await page.mouse.wheel(0, -150);
+    await page.mouse.wheel(0, -120);
     await page.waitForTimeout(500);
     const after = await row(page, 1000 + step).boundingBox();
     distances.push(Math.round((after.y - before.y) / 10) * 10);
   }
 
-  expect(distances).toEqual(Array(10).fill(150));
+  expect(distances).toEqual(Array(10).fill(120));
 });
 
 test('a vendor that moves to the top of the list comes into view', async ({

@@ -17,6 +17,9 @@ type LongListProps<Item> = FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
 };
 
+// About two rows. Each further one makes a list slower to open.
+const DRAWN_BEYOND_SCREEN = 120;
+
 // FlashList holds the first visible key in place. Keyed by place, that corrects
 // for guessed heights, and a new first row does not land out of sight.
 function placeOf(_item: unknown, index: number): string {
@@ -30,6 +33,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       keyExtractor={placeOf}
+      drawDistance={DRAWN_BEYOND_SCREEN}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -37,6 +37,9 @@ export function TappableCard({
       aria-selected={isMarked}
       onPress={onPress}
       disabled={disabled}
+      // Paper would work these out again for every row.
+      rippleColor={palette.pressed}
+      underlayColor={palette.pressed}
       style={[styles.card, colors, isMarked && styles.marked, style]}
     >
       <View style={[styles.content, contentStyle]}>{children}</View>
