@@ -3,6 +3,7 @@ import { fakePhone } from '../fakes/fakePhone';
 import { BACKUP_V1, pickFile } from '../support/backups';
 import { springLedger, storedBook } from '../support/builders';
 import {
+  addVendor,
   control,
   entryRows,
   launch,
@@ -74,6 +75,18 @@ test('a book from a newer Dueleaf is offered no restore', async () => {
   await launch(fakePhone({ settings: '{"schemaVersion":3}' }));
 
   expect(screen.queryByText(/^Restore/)).toBeNull();
+});
+
+test('once the check has found storage emptied, no change is written over the loss', async () => {
+  const phone = await launch(fakePhone(HEALTHY));
+  phone.storage.values.clear();
+  await tap('Settings');
+  await pickFile(phone, BACKUP_V1);
+  await tap('Back', 'Back');
+
+  await addVendor('Gupta Dairy');
+
+  expect(phone.storage.writtenKeys).toEqual([]);
 });
 
 describe('a healthy book', () => {

@@ -22,10 +22,12 @@ export function mayReplace(stored: StoredNow): boolean {
 
 /** Asks storage itself, since a book that failed to open may be readable by now. */
 function readStoredNow(): Thunk<StoredNow> {
-  return async (_dispatch, getState, { bookStorage }) => {
+  return async (dispatch, getState, { bookStorage }) => {
     try {
       const { ledgers } = await bookStorage.read();
       if (Object.keys(ledgers).length === 0) {
+        // If memory still has vendors, no change may build on them.
+        dispatch(book.actions.doubted());
         return 'noVendors';
       }
       return getState().book.status === 'open'
