@@ -7,6 +7,7 @@ import {
   fill,
   ledgerTotals,
   openLedger,
+  owing,
   pickDay,
   runningBalances,
   spoken,
@@ -14,8 +15,6 @@ import {
   vendorRows,
   wait,
 } from '../support/user';
-
-const owing = (...amounts) => amounts.map(amount => `You owe ₹${amount}.00`);
 
 async function moveLastPaymentToFebruary() {
   await openLedger(springLedger());

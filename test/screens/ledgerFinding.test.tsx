@@ -6,13 +6,12 @@ import {
   fill,
   ledgerTotals,
   openLedger,
+  owing,
   pickDay,
   runningBalances,
   spoken,
   tap,
 } from '../support/user';
-
-const owing = (...amounts) => amounts.map(amount => `You owe ₹${amount}.00`);
 
 describe('a filter', () => {
   test('hides rows and leaves their running balances', async () => {

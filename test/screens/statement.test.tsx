@@ -5,18 +5,13 @@ import {
   fill,
   launchWith,
   openLedger,
+  openStatement,
   pickDay,
   spoken,
   tap,
 } from '../support/user';
 
 const totals = () => spoken(/^(Total p|Closing)/);
-
-async function openStatement(ledger = springLedger()) {
-  const phone = await openLedger(ledger);
-  await tap('Statement');
-  return phone;
-}
 
 describe('the preview', () => {
   test('shows both names, the period and who owes whom', async () => {

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { springLedger } from '../support/builders';
 import {
   control,
   deleteAllData,
   doubleTap,
-  openLedger,
+  openStatement,
   pickDay,
   restart,
   tap,
@@ -12,12 +11,6 @@ import {
 } from '../support/user';
 
 const FILE = 'Statement - Metro Supplies - to 2027-01-07.pdf';
-
-async function openStatement(ledger = springLedger()) {
-  const phone = await openLedger(ledger);
-  await tap('Statement');
-  return phone;
-}
 
 describe('the PDF', () => {
   test('is kept, and offered for saving, by "Save PDF"', async () => {

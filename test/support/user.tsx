@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 import { App } from '../../src/app/App';
 import { createAppStore } from '../../src/state/store';
 import { fakePhone } from '../fakes/fakePhone';
-import { storedBook } from './builders';
+import { springLedger, storedBook } from './builders';
 
 export async function wait(milliseconds = 50) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -40,6 +40,12 @@ export function launchWith(...ledgers) {
 export async function openLedger(ledger = {}, locale = 'en-IN') {
   const phone = await launch(fakePhone(storedBook([ledger]), locale));
   await tap(/^Metro Supplies,/);
+  return phone;
+}
+
+export async function openStatement(ledger = springLedger()) {
+  const phone = await openLedger(ledger);
+  await tap('Statement');
   return phone;
 }
 
@@ -126,6 +132,8 @@ export const balance = () => screen.getByLabelText(/^Balance/);
 export const entryRows = () => spoken(/(Purchase|Payment) of /);
 export const runningBalances = () =>
   entryRows().map(row => row.split(', ').at(-1));
+export const owing = (...amounts) =>
+  amounts.map(amount => `You owe ₹${amount}.00`);
 export const ledgerTotals = () => spoken(/^(Purchases|Payments) /);
 export const vendorRows = () => spoken(/, (last entry|no entries yet)/);
 export const vendorNames = () => vendorRows().map(row => row.split(', ')[0]);
